@@ -1,0 +1,4 @@
+export * from './banks';
+export * from './routes';
+export * from './shapes';
+export * from './wording';
