@@ -1,0 +1,3 @@
+import '../../global.css';
+
+export { AppFrame as default } from '@/features/navigation/components/AppFrame';

@@ -1,0 +1,144 @@
+import type { BottomSheetBackdropProps, BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
+import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { WriteState } from '@/hooks';
+import { PaletteView } from '@/theme/PaletteView';
+
+import { Button } from './Button';
+import { IconButton } from './Icon';
+import { Text } from './Text';
+import { ToastHost } from './ToastHost';
+
+function Backdrop(props: BottomSheetBackdropProps): ReactNode {
+  return (
+    <View aria-hidden className="absolute inset-0">
+      <BottomSheetBackdrop
+        {...props}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        accessible={false}
+        accessibilityRole="none"
+      />
+    </View>
+  );
+}
+
+// The library's own ground and handle announce themselves as sliders, in English.
+function Ground({ style }: BottomSheetBackgroundProps): ReactNode {
+  return <View style={style} className="rounded-t-3xl bg-card" />;
+}
+
+function Handle(): ReactNode {
+  return (
+    <View className="items-center pb-1 pt-3">
+      <View className="h-1 w-10 rounded-full bg-line" />
+    </View>
+  );
+}
+
+interface Props extends PropsWithChildren {
+  open: boolean;
+  onClose: () => void;
+  title: string;
+  footer?: ReactNode;
+}
+
+/** The modal around it holds the focus, and closes on Android's back button and on Escape. */
+export function Sheet({ open, onClose, title, footer, children }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
+  const focused = useIsFocused();
+  if (!open || !focused) return null;
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}>
+      <PaletteView>
+        <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+          <GestureHandlerRootView>
+            <BottomSheet
+              enablePanDownToClose
+              accessible={false}
+              accessibilityRole={null}
+              accessibilityLabel={null}
+              topInset={top + 32}
+              animationConfigs={{ duration: 220 }}
+              backdropComponent={Backdrop}
+              backgroundComponent={Ground}
+              handleComponent={Handle}
+              onClose={onClose}>
+              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+                <View
+                  className="w-full max-w-2xl gap-4 self-center px-4"
+                  style={{ paddingBottom: bottom + 16 }}>
+                  <View className="-mb-2 -mr-2 flex-row items-center">
+                    <Text role="heading" aria-level={2} variant="title" className="flex-1">
+                      {title}
+                    </Text>
+                    <IconButton
+                      icon="close"
+                      tone="subtle"
+                      label={t('common.close')}
+                      onPress={onClose}
+                    />
+                  </View>
+                  {children}
+                  {footer && <View className="gap-2">{footer}</View>}
+                </View>
+              </BottomSheetScrollView>
+            </BottomSheet>
+          </GestureHandlerRootView>
+        </KeyboardAvoidingView>
+        <ToastHost />
+      </PaletteView>
+    </Modal>
+  );
+}
+
+interface ConfirmProps extends Omit<Props, 'footer'> {
+  body?: string;
+  confirmLabel: string;
+  onConfirm: () => void;
+  write?: WriteState;
+  danger?: boolean;
+}
+
+export function ConfirmSheet({
+  body,
+  confirmLabel,
+  onConfirm,
+  write,
+  danger,
+  children,
+  ...sheet
+}: ConfirmProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Sheet
+      {...sheet}
+      footer={
+        <>
+          <Button
+            variant={danger ? 'danger' : 'filled'}
+            label={confirmLabel}
+            write={write}
+            onPress={onConfirm}
+          />
+          <Button variant="text" label={t('common.cancel')} onPress={sheet.onClose} />
+        </>
+      }>
+      {body ? <Text tone="subtle">{body}</Text> : null}
+      {children}
+    </Sheet>
+  );
+}

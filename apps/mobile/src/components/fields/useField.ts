@@ -1,0 +1,20 @@
+import type { Control, ControllerRenderProps, FieldPath, FieldValues } from 'react-hook-form';
+import { useController } from 'react-hook-form';
+
+import { hintText } from '@/services/failure';
+
+export interface FieldProps<Typed extends FieldValues, Parsed> {
+  control: Control<Typed, unknown, Parsed>;
+  name: FieldPath<Typed>;
+  label: string;
+  hint?: string;
+}
+
+/** A form's field, with what is wrong with it in the member's language. */
+export function useField<Typed extends FieldValues, Parsed>(
+  control: Control<Typed, unknown, Parsed>,
+  name: FieldPath<Typed>
+): ControllerRenderProps<Typed> & { error?: string } {
+  const { field, fieldState } = useController({ control, name });
+  return { ...field, error: fieldState.error && hintText(fieldState.error.message) };
+}

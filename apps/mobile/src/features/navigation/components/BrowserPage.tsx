@@ -1,0 +1,4 @@
+/** Only the web build has a page to look after. */
+export function BrowserPage(): null {
+  return null;
+}

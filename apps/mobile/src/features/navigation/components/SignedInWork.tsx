@@ -1,0 +1,7 @@
+import { useLiveReads } from '../hooks/useLiveReads';
+
+/** What runs for as long as someone is signed in, whichever screen is open. */
+export function SignedInWork(): null {
+  useLiveReads();
+  return null;
+}

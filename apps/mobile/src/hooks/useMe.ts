@@ -1,0 +1,15 @@
+import type { Me } from '@group-savings/core';
+import { router } from 'expo-router';
+
+import type { Read } from './useRead';
+import { useRead } from './useRead';
+
+export function useMe(): Read<Me> {
+  return useRead('getMe');
+}
+
+/** Runs an action for a member. Anyone else gets the identity check, which returns here. */
+export function useVerifyFirst(): (action: () => void) => void {
+  const unverified = useMe().data?.verified === false;
+  return (action) => (unverified ? router.push('/identity') : action());
+}
