@@ -15,6 +15,16 @@ export const generalRefusals = {
     en: 'This request key was already used with different details.',
     ko: '같은 요청 키가 다른 내용으로 이미 사용됐어요.',
   },
+  insufficient_balance: {
+    status: 409,
+    en: 'The balance is too low for this.',
+    ko: '잔액이 부족해요.',
+  },
+  insufficient_points: {
+    status: 409,
+    en: 'You do not have enough points.',
+    ko: '포인트가 부족해요.',
+  },
   too_large: { status: 413, en: 'That is too large to send.', ko: '보내기에는 너무 커요.' },
   rate_limited: {
     status: 429,
@@ -31,6 +41,7 @@ export const generalRefusals = {
 
 export const generalHints = {
   invalid: { en: 'Check this value.', ko: '값을 확인해 주세요.' },
+  json: { en: 'Send valid JSON.', ko: '올바른 JSON을 보내 주세요.' },
   required: { en: 'Fill this in.', ko: '입력해 주세요.' },
   too_long: { en: 'This is too long.', ko: '너무 길어요.' },
   too_large: { en: 'This is too large.', ko: '너무 큰 값이에요.' },

@@ -9,7 +9,7 @@ export const MAX_AMOUNT_WON = 1_000_000_000_000;
 /** ISO 8601 with an offset. The mark lets the server hand over a Date in its place. */
 export type Instant = string & { readonly instantMark?: true };
 
-export const id = z.guid('invalid');
+export const id = z.guid('invalid').toLowerCase();
 export const idParams = z.object({ id });
 export const instant = z.iso.datetime({ offset: true, error: 'date' }) as z.ZodType<
   Instant,

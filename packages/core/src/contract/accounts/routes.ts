@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import type { RouteTable } from '../route';
 import { id, instant, typedDigits } from '../shapes';
+import { LANGUAGES } from '../wording';
 
 import {
   bankAccountInput,
@@ -30,6 +31,14 @@ export const accountRoutes = {
       sandbox: z.boolean(),
       supportPhone: z.string().nullable(),
     }),
+  },
+  getTerms: {
+    method: 'GET',
+    path: '/terms',
+    summary: 'The terms of use, as a web page',
+    access: 'public',
+    query: z.object({ lang: z.enum(LANGUAGES).default('ko') }),
+    produces: 'text/html; charset=utf-8',
   },
   signUp: {
     method: 'POST',

@@ -57,6 +57,11 @@ export const accountRefusals = {
     en: 'The clock only moves forward.',
     ko: '시계는 앞으로만 옮길 수 있어요.',
   },
+  clock_too_far: {
+    status: 400,
+    en: 'The clock moves at most {{days}} days at a time.',
+    ko: '시계는 한 번에 {{days}}일까지만 옮길 수 있어요.',
+  },
 } satisfies RefusalTable;
 
 export const accountHints = {

@@ -1,0 +1,56 @@
+import { id, parseMobileNumber } from '@group-savings/core';
+import { hash } from '@node-rs/argon2';
+import { and, desc, eq, like, lt, or, sql } from 'drizzle-orm';
+import type { SQL } from 'drizzle-orm';
+import * as z from 'zod';
+
+import { literalPattern, readCursor, Refusal, toPage } from '../../platform';
+import type { Api } from '../../platform';
+import type { Services } from '../module';
+
+import { users } from './tables';
+import { changingAccess, endSignIns } from './tokens';
+import { createUser, updateUser, userColumns } from './users';
+
+function matching(search: string): SQL | undefined {
+  if (id.safeParse(search).success) return eq(users.id, search);
+  const start = `${literalPattern(search.toLowerCase())}%`;
+  return or(
+    like(sql`lower(${users.nickname})`, start),
+    like(sql`lower(${users.name})`, start),
+    like(users.email, start),
+    eq(users.phone, parseMobileNumber(search) ?? search),
+    eq(users.virtualAccountNo, search.replace(/[\s-]/g, ''))
+  );
+}
+
+export function registerOperatorRoutes(api: Api, { db, bus, clock }: Services): void {
+  api.handle('findMembers', async ({ query }) => {
+    const before = readCursor(query, z.int()) ?? Number.MAX_SAFE_INTEGER;
+    const rows = await db
+      .select({ ...userColumns, serial: users.serial })
+      .from(users)
+      .where(and(lt(users.serial, before), query.search ? matching(query.search) : undefined))
+      .orderBy(desc(users.serial))
+      .limit(query.limit + 1);
+    return toPage(rows, query, ({ serial }) => serial);
+  });
+
+  api.handle('suspendMember', async ({ caller, params, commit }) => {
+    if (params.id === caller.id) throw new Refusal('own_account');
+    return changingAccess({ bus, transaction: commit }, params.id, async (tx) => {
+      const user = await updateUser(tx, params.id, { status: 'suspended' });
+      await endSignIns(tx, user.id);
+      return user;
+    });
+  });
+
+  api.handle('restoreMember', ({ params, commit }) =>
+    commit((tx) => updateUser(tx, params.id, { status: 'active' }))
+  );
+
+  api.handle('addOperator', async ({ body: { email, nickname, password }, commit }) => {
+    const details = { email, nickname, passwordHash: await hash(password), operator: true };
+    return commit((tx) => createUser(tx, { ...details, createdAt: clock.now() }));
+  });
+}

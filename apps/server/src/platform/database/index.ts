@@ -1,0 +1,4 @@
+export * from './columns';
+export * from './faults';
+export * from './handle';
+export * from './sql';

@@ -1,0 +1,13 @@
+export * from './bus';
+export * from './chunks';
+export * from './clock';
+export * from './database';
+export type * from './http/api';
+export type * from './http/commit';
+export type * from './http/handler';
+export * from './paging';
+export * from './platform';
+export * from './refusal';
+export * from './secrets';
+export * from './settings';
+export * from './storedValue';

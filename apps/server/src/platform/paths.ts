@@ -1,0 +1,8 @@
+import { fileURLToPath } from 'node:url';
+
+const fromRoot = (path: string): string =>
+  fileURLToPath(new URL(`../../../../${path}`, import.meta.url));
+
+export const MIGRATIONS_FOLDER = fromRoot('apps/server/migrations');
+export const APP_FOLDER = fromRoot('dist/app');
+export const CONSOLE_FOLDER = fromRoot('dist/console');
