@@ -17,6 +17,7 @@ export * from './Masthead';
 export * from './Note';
 export * from './PagedList';
 export * from './Progress';
+export * from './Refusal';
 export * from './Screen';
 export * from './SearchPill';
 export * from './Section';

@@ -1,0 +1,1 @@
+export { VisitorStack as default } from '@/features/navigation/components/VisitorStack';
