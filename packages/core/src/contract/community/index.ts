@@ -1,6 +1,10 @@
 import type { RouteTable } from '../route';
 import type { HintTable, RefusalTable } from '../wording';
 
-export const communityRoutes = {} as const satisfies RouteTable;
-export const communityRefusals = {} satisfies RefusalTable;
-export const communityHints = {} satisfies HintTable;
+import { pictureHints, pictureRefusals, pictureRoutes } from './pictures';
+
+export * from './pictures';
+
+export const communityRoutes = { ...pictureRoutes } as const satisfies RouteTable;
+export const communityRefusals = { ...pictureRefusals } satisfies RefusalTable;
+export const communityHints = { ...pictureHints } satisfies HintTable;

@@ -1,3 +1,11 @@
 import type { RouteTable } from '../route';
 
-export const communityOperatorRoutes = {} as const satisfies RouteTable;
+import { pictureRoutes } from './pictures';
+
+export const communityOperatorRoutes = {
+  uploadOperatorPicture: {
+    ...pictureRoutes.uploadPicture,
+    path: '/admin/pictures',
+    access: 'operator',
+  },
+} as const satisfies RouteTable;
