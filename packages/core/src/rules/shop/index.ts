@@ -1,1 +1,2 @@
-export {};
+export * from './cards';
+export * from './orders';
