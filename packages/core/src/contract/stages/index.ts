@@ -1,6 +1,3 @@
-import type { RouteTable } from '../route';
-import type { HintTable, RefusalTable } from '../wording';
-
-export const stageRoutes = {} as const satisfies RouteTable;
-export const stageRefusals = {} satisfies RefusalTable;
-export const stageHints = {} satisfies HintTable;
+export * from './routes';
+export * from './shapes';
+export * from './wording';
