@@ -1,5 +1,7 @@
 import type { Page, PageQuery } from '@group-savings/core';
-import type * as z from 'zod';
+import { and, desc, lt } from 'drizzle-orm';
+import type { Column, SQL } from 'drizzle-orm';
+import * as z from 'zod';
 
 import { BadInput } from './refusal';
 
@@ -24,4 +26,23 @@ export function toPage<Row>(
     items: rows.slice(0, limit),
     nextCursor: last ? Buffer.from(JSON.stringify(sortKey(last))).toString('base64url') : null,
   };
+}
+
+interface Selection<Row> {
+  where(filter?: SQL): { orderBy(order: SQL): { limit(rows: number): PromiseLike<Row[]> } };
+}
+
+/** A page of a table that has a serial column. */
+export async function newestFirst<Row extends { serial: number }>(
+  selection: Selection<Row> & PromiseLike<Row[]>,
+  serial: Column,
+  page: PageQuery,
+  filter?: SQL
+): Promise<Page<Row>> {
+  const before = readCursor(page, z.int());
+  const rows = await selection
+    .where(and(filter, before === undefined ? undefined : lt(serial, before)))
+    .orderBy(desc(serial))
+    .limit(page.limit + 1);
+  return toPage(rows, page, (row) => row.serial);
 }

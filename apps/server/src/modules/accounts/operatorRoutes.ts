@@ -1,10 +1,9 @@
 import { id, parseMobileNumber } from '@group-savings/core';
 import { hash } from '@node-rs/argon2';
-import { and, desc, eq, like, lt, or, sql } from 'drizzle-orm';
+import { eq, like, or, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
-import * as z from 'zod';
 
-import { literalPattern, readCursor, Refusal, toPage } from '../../platform';
+import { literalPattern, newestFirst, Refusal } from '../../platform';
 import type { Api } from '../../platform';
 import type { Services } from '../module';
 
@@ -12,7 +11,8 @@ import { users } from './tables';
 import { changingAccess, endSignIns } from './tokens';
 import { createUser, updateUser, userColumns } from './users';
 
-function matching(search: string): SQL | undefined {
+function matching(search?: string): SQL | undefined {
+  if (!search) return undefined;
   if (id.safeParse(search).success) return eq(users.id, search);
   const start = `${literalPattern(search.toLowerCase())}%`;
   return or(
@@ -25,15 +25,9 @@ function matching(search: string): SQL | undefined {
 }
 
 export function registerOperatorRoutes(api: Api, { db, bus, clock }: Services): void {
-  api.handle('findMembers', async ({ query }) => {
-    const before = readCursor(query, z.int()) ?? Number.MAX_SAFE_INTEGER;
-    const rows = await db
-      .select({ ...userColumns, serial: users.serial })
-      .from(users)
-      .where(and(lt(users.serial, before), query.search ? matching(query.search) : undefined))
-      .orderBy(desc(users.serial))
-      .limit(query.limit + 1);
-    return toPage(rows, query, ({ serial }) => serial);
+  api.handle('findMembers', ({ query }) => {
+    const everyone = db.select({ ...userColumns, serial: users.serial }).from(users);
+    return newestFirst(everyone, users.serial, query, matching(query.search));
   });
 
   api.handle('suspendMember', async ({ caller, params, commit }) => {

@@ -37,13 +37,16 @@ export const users = pgTable(
   ]
 );
 
+export const userIdColumn = () =>
+  uuid()
+    .notNull()
+    .references(() => users.id);
+
 export const signIns = pgTable(
   'sign_ins',
   {
     id: idColumn(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
+    userId: userIdColumn(),
     /** The newest pair of tokens that the client is known to have received. */
     receivedPairId: uuid(),
     refreshedAt: instantColumn().notNull(),
@@ -75,10 +78,7 @@ export const attemptCounts = pgTable('attempt_counts', {
 
 export const passwordResets = pgTable('password_resets', {
   id: idColumn(),
-  userId: uuid()
-    .notNull()
-    .unique('password_resets_user')
-    .references(() => users.id),
+  userId: userIdColumn().unique('password_resets_user'),
   codeHash: text().notNull(),
   tries: integer().notNull(),
   expiresAt: instantColumn().notNull(),

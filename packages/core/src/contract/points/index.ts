@@ -1,10 +1,8 @@
-import type { RouteTable } from '../route';
-import type { HintTable, RefusalTable } from '../wording';
-
-export const pointRoutes = {} as const satisfies RouteTable;
-export const pointRefusals = {} satisfies RefusalTable;
-export const pointHints = {} satisfies HintTable;
+export * from './routes';
+export * from './shapes';
+export * from './wording';
 
 export interface PointServerEvents {
-  'box:opened': { boxId: string };
+  /** To the sharer. `points` is 0 past the day's limit of rewards. */
+  'box:opened': { boxId: string; nickname: string; points: number };
 }
