@@ -316,8 +316,7 @@ CREATE TABLE "stage_offers" (
 	"payout" integer NOT NULL,
 	"months" integer NOT NULL,
 	"annual_rate_bp" integer NOT NULL,
-	"search_name" text NOT NULL,
-	"search_pieces" text[] NOT NULL,
+	"name_endings" "tsvector" NOT NULL,
 	"listing" json NOT NULL
 );
 --> statement-breakpoint
@@ -499,7 +498,7 @@ CREATE INDEX "stage_offers_audience_min_budget_index" ON "stage_offers" USING bt
 CREATE INDEX "stage_offers_audience_payout_index" ON "stage_offers" USING btree ("audience","payout");--> statement-breakpoint
 CREATE INDEX "stage_offers_audience_months_index" ON "stage_offers" USING btree ("audience","months");--> statement-breakpoint
 CREATE INDEX "stage_offers_audience_annual_rate_bp_index" ON "stage_offers" USING btree ("audience","annual_rate_bp");--> statement-breakpoint
-CREATE INDEX "stage_offers_search_pieces_index" ON "stage_offers" USING gin ("search_pieces") WITH (fastupdate=false);--> statement-breakpoint
+CREATE INDEX "stage_offers_name_endings_index" ON "stage_offers" USING gin ("name_endings") WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "stages_status_serial_index" ON "stages" USING btree ("status","serial");--> statement-breakpoint
 CREATE INDEX "stages_creator_id_index" ON "stages" USING btree ("creator_id");--> statement-breakpoint
 CREATE INDEX "support_messages_thread_id_serial_index" ON "support_messages" USING btree ("thread_id","serial");--> statement-breakpoint

@@ -1,8 +1,8 @@
 import { AUDIENCES, STAGE_CANCEL_CAUSES, STAGE_STATUSES } from '@group-savings/core';
 import type { ListedStage, PositionTerms } from '@group-savings/core';
-import { sql } from 'drizzle-orm';
 import {
   bigint,
+  customType,
   date,
   doublePrecision,
   index,
@@ -18,6 +18,8 @@ import {
 
 import { idColumn, instantColumn, serialColumn } from '../../platform/database';
 import { users } from '../accounts/tables';
+
+const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
 
 export const stageRunOrder = pgSequence('stage_run_order');
 
@@ -106,9 +108,8 @@ export const stageOffers = pgTable(
     payout: integer().notNull(),
     months: integer().notNull(),
     annualRateBp: integer().notNull(),
-    searchName: text().notNull(),
-    /** Every run of one to three characters in `searchName`. */
-    searchPieces: text().array().notNull(),
+    /** Every ending of the name, so that an index can find any part of it as a prefix. */
+    nameEndings: tsvector().notNull(),
     listing: json().$type<ListedStage>().notNull(),
   },
   (table) => [
@@ -129,6 +130,6 @@ export const stageOffers = pgTable(
     index().on(table.audience, table.payout),
     index().on(table.audience, table.months),
     index().on(table.audience, table.annualRateBp),
-    index().using('gin', table.searchPieces).with({ fastupdate: false }),
+    index().using('gin', table.nameEndings).with({ fastupdate: false }),
   ]
 );

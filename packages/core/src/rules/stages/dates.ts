@@ -27,7 +27,7 @@ export function lastDayToJoin(startMonth: Day): Day {
   return addDays(recruitingCloseDay(startMonth), -1);
 }
 
-function earliestStartMonth(today: Day): Day {
+export function earliestStartMonth(today: Day): Day {
   return addMonths(addDays(today, CLOSING_LEAD_DAYS), 1);
 }
 

@@ -1,0 +1,23 @@
+// Normalising can turn one character into many, and a lexeme has a limited size.
+const MAX_LETTERS = 60;
+
+/** Case and spacing vary with whoever types a Korean name, so both are ignored. */
+function letters(text: string): string[] {
+  return [...text.normalize('NFKC').toLowerCase().replace(/\s/g, '')].slice(0, MAX_LETTERS);
+}
+
+function lexeme(characters: string[]): string {
+  return `'${characters.join('').replace(/['\\]/g, '$&$&')}'`;
+}
+
+/** As a `tsvector`. */
+export function nameEndings(name: string): string {
+  return letters(name)
+    .map((_, start, all) => lexeme(all.slice(start)))
+    .join(' ');
+}
+
+/** A `tsquery` for names that hold this text anywhere. */
+export function nameQuery(search: string): string {
+  return `${lexeme(letters(search))}:*`;
+}
