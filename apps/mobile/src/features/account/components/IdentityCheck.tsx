@@ -17,7 +17,7 @@ import { BankAccountFields, PersonFields } from './fields';
 function moveOn(): void {
   const { returnTo } = useSession.getState();
   if (router.canGoBack() || !returnTo || returnTo === '/identity') goBack();
-  else router.replace(returnTo, { withAnchor: true });
+  else router.replace(returnTo);
 }
 
 export function IdentityCheck(): ReactNode {

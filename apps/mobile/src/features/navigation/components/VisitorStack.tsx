@@ -5,7 +5,6 @@ import { useSession } from '@/stores/session';
 
 export function VisitorStack(): ReactNode {
   const { tokens, offerIdentityCheck, returnTo } = useSession();
-  if (tokens)
-    return <Redirect withAnchor href={offerIdentityCheck ? '/identity' : (returnTo ?? '/')} />;
+  if (tokens) return <Redirect href={offerIdentityCheck ? '/identity' : (returnTo ?? '/')} />;
   return <Stack screenOptions={{ headerShown: false }} />;
 }

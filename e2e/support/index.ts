@@ -1,0 +1,6 @@
+export { expect } from '@playwright/test';
+
+export * from '../../apps/server/test/support/actors';
+export * from './app';
+export * from './checkScreen';
+export * from './fixtures';
