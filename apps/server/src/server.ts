@@ -12,8 +12,7 @@ import type { Services } from './modules/module';
 import { PartnerLink } from './partners/link';
 import { isSandbox, openPlatform, StoredValue } from './platform';
 import type { Database, Settings } from './platform';
-import { openEmbedded } from './platform/database/embedded';
-import { openPostgres } from './platform/database/postgres';
+import { openDatabase } from './platform/database/open';
 import { createApi } from './platform/http/api';
 import { createHttpServer } from './platform/http/server';
 import { createLog } from './platform/log';
@@ -52,9 +51,7 @@ export async function startServer(
 ): Promise<RunningServer> {
   const log = createLog(settings, options.logDestination);
   const surroundings = isSandbox(settings) ? sandboxSurroundings(demo) : realSurroundings(settings);
-  const database =
-    options.database ??
-    (settings.DATABASE_URL ? openPostgres(settings, log) : await openEmbedded(settings.DATA_DIR));
+  const database = options.database ?? (await openDatabase(settings, log));
 
   let http: FastifyInstance | undefined;
   let runner: JobRunner | undefined;

@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
 
+// The server's bundle is written as deep in the tree as this file, so these hold for both.
 const fromRoot = (path: string): string =>
   fileURLToPath(new URL(`../../../../${path}`, import.meta.url));
 
