@@ -1,7 +1,10 @@
+import { useShareRewards } from '@/features/points/hooks/useShareRewards';
+
 import { useLiveReads } from '../hooks/useLiveReads';
 
 /** What runs for as long as someone is signed in, whichever screen is open. */
 export function SignedInWork(): null {
   useLiveReads();
+  useShareRewards();
   return null;
 }

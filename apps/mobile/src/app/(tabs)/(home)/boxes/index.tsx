@@ -1,0 +1,1 @@
+export { BoxShelf as default } from '@/features/points/components/BoxShelf';

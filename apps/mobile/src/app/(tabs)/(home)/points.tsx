@@ -1,0 +1,1 @@
+export { PointsOverview as default } from '@/features/points/components/PointsOverview';

@@ -1,0 +1,1 @@
+export { Vouchers as default } from '@/features/points/components/Vouchers';

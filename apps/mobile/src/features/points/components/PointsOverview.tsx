@@ -1,0 +1,115 @@
+import type { PointEntry, PointType } from '@group-savings/core';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { IconName } from '@/components';
+import {
+  Amount,
+  AmountBadge,
+  amountText,
+  Card,
+  Chip,
+  EmptyState,
+  ListRow,
+  Loaded,
+  PagedList,
+  Screen,
+  Text,
+} from '@/components';
+import { useDates, useMe, usePaged } from '@/hooks';
+
+import { AttendanceCalendar } from './AttendanceCalendar';
+
+const ICONS: Record<PointType, IconName> = {
+  attendance: 'calendar-check-outline',
+  event: 'party-popper',
+  wallet_daily: 'wallet-outline',
+  box: 'gift-outline',
+  share: 'share-variant-outline',
+  voucher: 'ticket-outline',
+  shop: 'shopping-outline',
+};
+
+function EntryRow({ type, delta, balanceAfter, at }: PointEntry): ReactNode {
+  const { t } = useTranslation();
+  const dates = useDates();
+  const what = t(`points.types.${type}`);
+  const isRefund = delta > 0 && (type === 'shop' || type === 'voucher');
+  const balance = amountText({ value: balanceAfter, points: true });
+  return (
+    <Card flush>
+      <ListRow
+        icon={ICONS[type]}
+        title={isRefund ? t('points.returned', { what }) : what}
+        subtitle={`${dates.shortDay(at)} · ${t('points.balanceAfter', { balance })}`}
+        right={<AmountBadge signed points value={delta} />}
+      />
+    </Card>
+  );
+}
+
+function BalanceCard(): ReactNode {
+  const { t } = useTranslation();
+  const me = useMe();
+  return (
+    <Card>
+      <Text variant="label" tone="subtle">
+        {t('points.balance')}
+      </Text>
+      <Loaded query={me}>
+        {({ pointBalance }) => <Amount points variant="hero" value={pointBalance} />}
+      </Loaded>
+      <Text variant="label" tone="subtle">
+        {t('points.worth')}
+      </Text>
+      <View className="flex-row flex-wrap gap-2 pt-1">
+        <Chip
+          icon="ticket-outline"
+          label={t('points.vouchers.title')}
+          onPress={() => router.push('/vouchers')}
+        />
+        <Chip
+          icon="gift-outline"
+          label={t('points.boxes.title')}
+          onPress={() => router.push('/boxes')}
+        />
+        <Chip
+          icon="party-popper"
+          label={t('points.events.title')}
+          onPress={() => router.push('/events')}
+        />
+      </View>
+    </Card>
+  );
+}
+
+export function PointsOverview(): ReactNode {
+  const { t } = useTranslation();
+  const entries = usePaged('listPointEntries');
+  return (
+    <Screen title={t('points.title')} scroll={false}>
+      <PagedList
+        query={entries}
+        header={
+          <>
+            <BalanceCard />
+            <AttendanceCalendar />
+            <Text role="heading" aria-level={2} variant="heading">
+              {t('points.history')}
+            </Text>
+          </>
+        }
+        renderItem={(entry) => <EntryRow {...entry} />}
+        empty={
+          <EmptyState
+            icon="calendar-check-outline"
+            title={t('points.noHistory')}
+            body={t('points.noHistoryBody')}
+          />
+        }
+      />
+    </Screen>
+  );
+}
