@@ -1,3 +1,5 @@
 import type { ServerModule } from '../module';
 
+export * from './spend';
+
 export const walletModule: ServerModule = {};

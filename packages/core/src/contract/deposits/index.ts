@@ -1,10 +1,8 @@
-import type { RouteTable } from '../route';
-import type { HintTable, RefusalTable } from '../wording';
-
-export const depositRoutes = {} as const satisfies RouteTable;
-export const depositRefusals = {} satisfies RefusalTable;
-export const depositHints = {} satisfies HintTable;
+export * from './routes';
+export * from './shapes';
+export * from './wording';
 
 export interface DepositServerEvents {
+  /** Deposits, arrears, credit, a payout or the wallet changed. Null stands for any stage. */
   'deposit:update': { stageId: string | null };
 }

@@ -1,1 +1,2 @@
-export {};
+export * from './allocation';
+export * from './owed';

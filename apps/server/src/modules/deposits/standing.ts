@@ -1,0 +1,85 @@
+import { BASIS_POINTS, koreanDay, LATE_INTEREST_BP } from '@group-savings/core';
+import type { Day } from '@group-savings/core';
+import { sql } from 'drizzle-orm';
+import type { SQL, SQLWrapper } from 'drizzle-orm';
+
+import { onlyRow, statement } from '../../platform';
+import type { Queries } from '../../platform';
+
+type Value = SQLWrapper | string;
+
+export const koreanDaySql = (instant: SQL): SQL<Day> =>
+  sql`(${instant} at time zone interval '9 hours')::date`;
+
+/** Core's `outstandingOn` for a row named `deposit`, where sums must be made in the database. */
+export function outstandingSql(today: Value): SQL<number> {
+  const wonDays = sql`greatest(0, deposit.amount - deposit.paid)::bigint
+      * greatest(0, ${today}::date - deposit.due_on)
+    + case when deposit.paid_late = '[]' then 0 else (select sum(spell.amount * spell.days)::bigint
+      from jsonb_to_recordset(deposit.paid_late) as spell(amount bigint, days int)) end`;
+  const rate = sql.raw(`${LATE_INTEREST_BP} / ${BASIS_POINTS}`);
+  return sql`(deposit.amount + deposit.fee - deposit.paid
+    + greatest(0, (${wonDays}) * ${rate} - deposit.waived_interest))`;
+}
+
+/** All that a member owes past its due time. */
+export function arrearsSql(memberId: Value, today: Value): SQL<number> {
+  return sql`((select coalesce(sum(${outstandingSql(today)}), 0) from deposits deposit
+      where deposit.member_id = ${memberId} and deposit.received_at is null
+        and deposit.due_on < ${today}::date)
+    + (select coalesce(sum(refund.shortfall), 0) from credit_refunds refund
+      where refund.member_id = ${memberId}))`;
+}
+
+/** Arrears that have been repaid by transfers not yet confirmed. */
+export function repaymentPendingSql(memberId: Value, now: Value): SQL<number> {
+  const pendingIn = (table: string): SQL => sql`(
+    select coalesce(sum(debt.repaying), 0) from ${sql.raw(table)} debt
+    where debt.member_id = ${memberId} and debt.repaying > 0
+      and debt.confirms_at > ${now}::timestamptz)`;
+  return sql`(${pendingIn('deposits')} + ${pendingIn('credit_refunds')})`;
+}
+
+/** The values for a statement's `now` and `today` placeholders. */
+export function asOf(at: Date): { now: string; today: Day } {
+  return { now: at.toISOString(), today: koreanDay(at) };
+}
+
+const [today, now] = [sql.placeholder('today'), sql.placeholder('now')];
+const askedMembers = sql`unnest(${sql.placeholder('memberIds')}::uuid[]) as member(id)`;
+
+const readArrears = statement<{ arrears: number }>(
+  sql`select ${arrearsSql(sql.placeholder('memberId'), today)} as arrears`
+);
+
+export async function arrearsOf(queries: Queries, memberId: string, day: Day): Promise<number> {
+  return onlyRow(await readArrears(queries, { memberId, today: day })).arrears;
+}
+
+const readRestrictions = statement<{ id: string; amount: number }>(sql`
+  select member.id,
+    ${arrearsSql(sql`member.id`, today)} + ${repaymentPendingSql(sql`member.id`, now)} as amount
+  from ${askedMembers}`);
+
+/** Those who are restricted, each with their arrears and unconfirmed repayments together. */
+export async function restrictionsAmong(
+  queries: Queries,
+  memberIds: readonly string[],
+  at: Date
+): Promise<Map<string, number>> {
+  const rows = await readRestrictions(queries, { memberIds, ...asOf(at) });
+  return new Map(rows.filter(({ amount }) => amount > 0).map(({ id, amount }) => [id, amount]));
+}
+
+/** True until the repayment is confirmed, which can be after the figure has fallen to 0. */
+export async function isInArrears(queries: Queries, memberId: string, at: Date): Promise<boolean> {
+  return (await restrictionsAmong(queries, [memberId], at)).size > 0;
+}
+
+/** A subquery of one row: `total` deposits past their due time, and those paid `on_time`. */
+export function onTimeRecordSql(memberId: Value, day: Value): SQL {
+  return sql`(
+    select count(*) as total,
+      count(*) filter (where ${koreanDaySql(sql`deposit.received_at`)} <= deposit.due_on) as on_time
+    from deposits deposit where deposit.member_id = ${memberId} and deposit.due_on < ${day}::date)`;
+}
