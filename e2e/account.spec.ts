@@ -3,40 +3,17 @@ import {
   checkScreen,
   expect,
   field,
+  fillBankAccount,
+  fillIdentity,
   openApp,
   openTab,
   PASSWORD,
   seen,
   signIn,
+  signUp,
+  submitSignIn,
   test,
 } from './support';
-
-async function fillBankAccount(page, number, bank = 'Shinhan Bank') {
-  await button(page, /^Bank:/).click();
-  await page.getByRole('radio', { name: bank }).click();
-  await field(page, 'Account number').fill(number);
-}
-
-async function fillIdentity(page, number, name = 'Test Member') {
-  await field(page, 'Full name').fill(name);
-  await field(page, 'Birth date').fill('1990. 3. 5.');
-  await fillBankAccount(page, number);
-}
-
-async function signUp(page, contact) {
-  await button(page, 'Create an account').click();
-  await field(page, 'Nickname').fill('모으미');
-  await field(page, 'Phone number or e-mail').fill(contact);
-  await field(page, 'Password').fill(PASSWORD);
-  await page.getByRole('checkbox').click();
-  await button(page, 'Sign up').click();
-}
-
-async function submitSignIn(page, contact, password = PASSWORD) {
-  await field(page, 'Phone number or e-mail').fill(contact);
-  await field(page, 'Password').fill(password);
-  await button(page, 'Sign in').click();
-}
 
 test('acceptance check 1: a fresh install ends on Home with a virtual account, ₩0 and 0 points', async ({
   page,

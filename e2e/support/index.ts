@@ -4,3 +4,4 @@ export * from '../../apps/server/test/support/actors';
 export * from './app';
 export * from './checkScreen';
 export * from './fixtures';
+export * from './forms';
