@@ -20,6 +20,7 @@ export * from './Dialog';
 export * from './fields';
 export * from './layout';
 export * from './Loaded';
+export * from './PicturesField';
 export * from './RouteForm';
 export * from './Table';
 export * from './Toast';

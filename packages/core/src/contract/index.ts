@@ -7,7 +7,7 @@ import { inboxRoutes } from './inbox';
 import { pointHints, pointRefusals, pointRoutes } from './points';
 import { shopHints, shopRefusals, shopRoutes } from './shop';
 import { stageHints, stageRefusals, stageRoutes } from './stages';
-import { supportHints, supportRefusals, supportRoutes } from './support';
+import { supportRoutes } from './support';
 
 export * from './accounts';
 export * from './community';
@@ -46,7 +46,6 @@ export const refusals = {
   ...pointRefusals,
   ...shopRefusals,
   ...stageRefusals,
-  ...supportRefusals,
 };
 export type ErrorCode = keyof typeof refusals;
 
@@ -58,6 +57,5 @@ export const hints = {
   ...pointHints,
   ...shopHints,
   ...stageHints,
-  ...supportHints,
 };
 export type HintCode = keyof typeof hints;

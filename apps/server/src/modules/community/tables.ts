@@ -1,9 +1,19 @@
-import { LANGUAGES } from '@group-savings/core';
+import { LANGUAGES, POST_KINDS } from '@group-savings/core';
+import type { PostLayout } from '@group-savings/core';
 import { sql } from 'drizzle-orm';
-import { boolean, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 import { idColumn, instantColumn, serialColumn } from '../../platform/database';
-import { users } from '../accounts/tables';
+import { userIdColumn, users } from '../accounts/tables';
 import { pictures } from '../pictures/tables';
 
 export const posts = pgTable(
@@ -13,11 +23,12 @@ export const posts = pgTable(
     serial: serialColumn().unique('posts_serial'),
     /** Null for an article, which speaks for the service. */
     authorId: uuid().references(() => users.id),
-    kind: text({ enum: ['user', 'article'] }).notNull(),
+    kind: text({ enum: POST_KINDS }).notNull(),
     /** Whose feed shows an article. Null is everyone's. */
     language: text({ enum: LANGUAGES }),
     title: text().notNull(),
     bodyHtml: text().notNull(),
+    layout: jsonb().$type<PostLayout>().notNull(),
     excerpt: text().notNull(),
     cover: text(),
     likes: integer().notNull().default(0),
@@ -43,10 +54,6 @@ const postId = () =>
   uuid()
     .notNull()
     .references(() => posts.id, { onDelete: 'cascade' });
-const userId = () =>
-  uuid()
-    .notNull()
-    .references(() => users.id);
 
 export const postPictures = pgTable(
   'post_pictures',
@@ -59,18 +66,20 @@ export const postPictures = pgTable(
   (table) => [primaryKey({ columns: [table.postId, table.pictureId] }), index().on(table.pictureId)]
 );
 
-export const postLikes = pgTable('post_likes', { postId: postId(), userId: userId() }, (table) => [
-  primaryKey({ columns: [table.postId, table.userId] }),
-  index().on(table.userId),
-]);
+export const postLikes = pgTable(
+  'post_likes',
+  { postId: postId(), userId: userIdColumn() },
+  (table) => [primaryKey({ columns: [table.postId, table.userId] }), index().on(table.userId)]
+);
 
 export const postReports = pgTable(
   'post_reports',
   {
     postId: postId(),
-    userId: userId(),
+    userId: userIdColumn(),
     serial: serialColumn(),
     reason: text(),
+    open: boolean().notNull().default(true),
     createdAt: instantColumn().notNull(),
   },
   (table) => [primaryKey({ columns: [table.postId, table.userId] }), index().on(table.userId)]
@@ -82,7 +91,7 @@ export const comments = pgTable(
     id: idColumn(),
     serial: serialColumn(),
     postId: postId(),
-    authorId: userId(),
+    authorId: userIdColumn(),
     body: text().notNull(),
     createdAt: instantColumn().notNull(),
   },

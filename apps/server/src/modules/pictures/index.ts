@@ -1,9 +1,9 @@
 import { fillPath, routes, startOfDay } from '@group-savings/core';
 import type { Picture } from '@group-savings/core';
-import { and, eq, gte } from 'drizzle-orm';
+import { and, eq, gte, inArray, isNull, or } from 'drizzle-orm';
 
 import { found, onlyRow, Refusal } from '../../platform';
-import type { Queries } from '../../platform';
+import type { Queries, Tx } from '../../platform';
 import { lockCaller } from '../accounts';
 import type { ServerModule } from '../module';
 
@@ -15,19 +15,36 @@ export { encodePicture } from './encode';
 
 const UPLOADS_PER_DAY = 100;
 
+const sizeColumns = { id: pictures.id, width: pictures.width, height: pictures.height };
+
+function withPath(row: Omit<Picture, 'path'>): Picture {
+  return { ...row, path: fillPath(routes.getPicture, row) };
+}
+
 export async function storePicture(
   queries: Queries,
   picture: EncodedPicture,
   createdAt: Date,
   ownerId?: string
 ): Promise<Picture> {
-  const stored = onlyRow(
-    await queries
-      .insert(pictures)
-      .values({ ...picture, ownerId, createdAt })
-      .returning({ id: pictures.id, width: pictures.width, height: pictures.height })
-  );
-  return { ...stored, path: fillPath(routes.getPicture, stored) };
+  const row = { ...picture, ownerId, createdAt };
+  return withPath(onlyRow(await queries.insert(pictures).values(row).returning(sizeColumns)));
+}
+
+/** Those of these pictures that are the owner's or the service's, held against deletion. */
+export async function usablePictures(
+  tx: Tx,
+  ids: string[],
+  ownerId: string | null
+): Promise<Picture[]> {
+  if (ids.length === 0) return [];
+  const usable = or(isNull(pictures.ownerId), ownerId ? eq(pictures.ownerId, ownerId) : undefined);
+  const rows = await tx
+    .select(sizeColumns)
+    .from(pictures)
+    .where(and(inArray(pictures.id, ids), usable))
+    .for('key share');
+  return rows.map(withPath);
 }
 
 export const picturesModule: ServerModule = {

@@ -1,3 +1,25 @@
+import { eq } from 'drizzle-orm';
+
 import type { ServerModule } from '../module';
 
-export const supportModule: ServerModule = {};
+import { registerChatRoutes } from './chatRoutes';
+import { registerFaqRoutes } from './faqRoutes';
+import { STARTER_FAQ } from './starterFaq';
+import { faqEntries, supportThreads } from './tables';
+
+export { takeMessage } from './messages';
+
+export const supportModule: ServerModule = {
+  register(api, services) {
+    registerChatRoutes(api, services);
+    registerFaqRoutes(api, services);
+  },
+
+  async install(tx) {
+    await tx.insert(faqEntries).values(STARTER_FAQ);
+  },
+
+  async eraseAccount(tx, userId) {
+    await tx.delete(supportThreads).where(eq(supportThreads.userId, userId));
+  },
+};

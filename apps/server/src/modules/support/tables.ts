@@ -1,29 +1,17 @@
+import { FAQ_TOPICS } from '@group-savings/core';
 import type { Wording } from '@group-savings/core';
 import { sql } from 'drizzle-orm';
-import {
-  bigint,
-  boolean,
-  index,
-  integer,
-  jsonb,
-  pgTable,
-  text,
-  unique,
-  uuid,
-} from 'drizzle-orm/pg-core';
+import { bigint, boolean, index, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 
 import { idColumn, instantColumn, serialColumn } from '../../platform/database';
-import { users } from '../accounts/tables';
+import { userIdColumn } from '../accounts/tables';
 
 export const supportThreads = pgTable(
   'support_threads',
   {
     id: idColumn(),
-    userId: uuid()
-      .notNull()
-      .unique('support_threads_user')
-      .references(() => users.id),
-    /** The member spoke last, and no operator has closed the matter. */
+    userId: userIdColumn().unique('support_threads_user'),
+    /** The member spoke last. */
     waiting: boolean().notNull().default(false),
     lastMessageSerial: bigint({ mode: 'number' }).notNull().default(0),
   },
@@ -58,7 +46,7 @@ export const supportMessages = pgTable(
 export const faqEntries = pgTable('faq_entries', {
   id: idColumn(),
   serial: serialColumn().unique('faq_entries_serial'),
-  topic: text().notNull(),
+  topic: text({ enum: FAQ_TOPICS }).notNull(),
   question: jsonb().$type<Wording>().notNull(),
   answer: jsonb().$type<Wording>().notNull(),
 });

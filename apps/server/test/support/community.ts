@@ -1,0 +1,16 @@
+import sharp from 'sharp';
+
+import type { Client } from './client';
+
+export function canvas(width = 60, height = 40) {
+  return sharp({ create: { width, height, channels: 3, background: '#7C3AED' } });
+}
+
+export async function newPicture(member: Client, bytes?: Buffer) {
+  const base64 = (bytes ?? (await canvas().png().toBuffer())).toString('base64');
+  return member.call('uploadPicture', { body: { base64 } });
+}
+
+export function newPost(member: Client, bodyHtml = '<p>Hello</p>', title = 'A post') {
+  return member.call('createPost', { body: { title, bodyHtml } });
+}
