@@ -12,14 +12,19 @@ import type { StageRecord } from './records';
 import { changeStatus } from './status';
 import { stages } from './tables';
 
+export const WITHDRAWN = { status: 'cancelled', cancelCause: 'withdrawn' } as const;
+
+export function hasOtherMembers(stage: StageRecord): boolean {
+  return holdersOf(stage).some((holder) => holder !== stage.creatorId);
+}
+
 export async function withdrawStage(tx: Tx, stageId: string, userId: string): Promise<StageRecord> {
   const stage = await lockStage(tx, stageId);
   if (stage.creatorId !== userId) throw new Refusal('forbidden');
   requireForming(stage);
-  if (holdersOf(stage).some((holder) => holder !== userId)) throw new Refusal('stage_has_members');
-  const change = { status: 'cancelled', cancelCause: 'withdrawn' } as const;
-  await changeStatus(tx, [stage], change);
-  return { ...stage, ...change };
+  if (hasOtherMembers(stage)) throw new Refusal('stage_has_members');
+  await changeStatus(tx, [stage], WITHDRAWN);
+  return { ...stage, ...WITHDRAWN };
 }
 
 export const cancelUnfilled: DailyStep = async (services, day) => {

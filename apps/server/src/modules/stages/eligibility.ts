@@ -4,7 +4,7 @@ import {
   MAX_ACTIVE_POSITIONS,
   wonText,
 } from '@group-savings/core';
-import type { Day, Position } from '@group-savings/core';
+import type { Position } from '@group-savings/core';
 import { and, eq, inArray } from 'drizzle-orm';
 
 import { Refusal, StoredValue } from '../../platform';
@@ -30,10 +30,10 @@ export interface Claim {
 export async function checkClaim(
   tx: Tx,
   { stage, position, memberId, isOpen }: Claim,
-  today: Day
+  now: Date
 ): Promise<void> {
   await lockCaller(tx, memberId);
-  if (await isInArrears(tx, memberId, today)) throw new Refusal('in_arrears');
+  if (await isInArrears(tx, memberId, now)) throw new Refusal('in_arrears');
   if (positionOf(stage, memberId)) throw new Refusal('already_joined');
   const held = await tx
     .select({

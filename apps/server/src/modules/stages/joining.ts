@@ -16,7 +16,7 @@ import { positions, stageConsents, stages } from './tables';
 
 export async function takePosition(tx: Tx, claim: Claim, now: Date): Promise<void> {
   const { stage, position, memberId } = claim;
-  await checkClaim(tx, claim, koreanDay(now));
+  await checkClaim(tx, claim, now);
   await tx.update(positions).set({ memberId }).where(eq(positions.id, position.id));
   await tx
     .insert(stageConsents)

@@ -3,7 +3,7 @@ import { notify } from '../inbox';
 
 export function announce(
   tx: Tx,
-  kind: `stage_${'approved' | 'rejected' | 'started' | 'cancelled'}`,
+  kind: `stage_${'approved' | 'rejected' | 'started' | 'cancelled' | 'completed'}`,
   recipients: readonly { stageId: string; userIds: string[] }[],
   at: Date
 ): Promise<void> {

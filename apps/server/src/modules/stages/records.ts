@@ -1,6 +1,6 @@
 import { BASIS_POINTS, recruitingCloseDay, startOfDay, tableRow } from '@group-savings/core';
 import type { Position, StageSummary } from '@group-savings/core';
-import { eq, getTableColumns, inArray } from 'drizzle-orm';
+import { eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 
 import { found } from '../../platform';
@@ -46,6 +46,12 @@ export async function lockStages(tx: Tx, which: SQL | undefined): Promise<StageR
 
 export async function lockStage(tx: Tx, id: string): Promise<StageRecord> {
   return found(await lockStages(tx, eq(stages.id, id)));
+}
+
+export function createdOrJoinedBy(userId: string): SQL {
+  return sql`${stages.id} = any(array(
+    select stage_id from positions where member_id = ${userId}
+    union select id from stages where creator_id = ${userId}))`;
 }
 
 export function holdersOf(stage: StageRecord): string[] {

@@ -16,14 +16,15 @@ import { approveStage, rejectStage } from './review';
 import { stageConsents } from './tables';
 import { ownStages, stagesByStatus, stageView } from './views';
 
-/** A handler that changes one stage and answers with it. */
-function changing<Call extends { caller: Caller; commit: Commit }>(
-  change: (tx: Tx, call: Call) => Promise<StageRecord>
-): (call: Call) => Promise<Stage> {
-  return (call) => call.commit(async (tx) => stageView(tx, await change(tx, call), call.caller));
-}
-
 export function registerStageRoutes(api: Api, { db, clock }: Services): void {
+  /** A handler that changes one stage and answers with it. */
+  function changing<Call extends { caller: Caller; commit: Commit }>(
+    change: (tx: Tx, call: Call) => Promise<StageRecord>
+  ): (call: Call) => Promise<Stage> {
+    return (call) =>
+      call.commit(async (tx) => stageView(tx, await change(tx, call), call.caller, clock.today()));
+  }
+
   api.handle('listStages', ({ query }) => listStages(db, query));
   api.handle('listMyStages', ({ caller, query }) => ownStages(db, caller, query));
   api.handle('getStage', async ({ caller, params }) =>

@@ -1,15 +1,15 @@
 import { trueRates } from '@group-savings/core';
-import type { OwnStage, Page, PageQuery, Stage, StageStatus } from '@group-savings/core';
+import type { Day, OwnStage, Page, PageQuery, Stage, StageStatus } from '@group-savings/core';
 import type { ReviewedStage } from '@group-savings/core/operator';
 import { and, desc, eq, getTableColumns, gt, lt, sql } from 'drizzle-orm';
 import * as z from 'zod';
 
-import { readCursor, toPage } from '../../platform';
+import { readCursor, statement, toPage } from '../../platform';
 import type { Caller, Queries } from '../../platform';
 import { users } from '../accounts/tables';
-import { onTimeRecords } from '../deposits';
+import { onTimeRecordSql } from '../deposits';
 
-import { holdersOf, positionOf, summaryOf, withPositions } from './records';
+import { createdOrJoinedBy, holdersOf, positionOf, summaryOf, withPositions } from './records';
 import type { StageRecord } from './records';
 import { stages } from './tables';
 
@@ -22,19 +22,24 @@ function withEnding(stage: StageRecord, viewer: Caller): Omit<Stage, 'positions'
   };
 }
 
+const readRecords = statement<{ id: string; onTime: number; total: number }>(sql`
+  select holder.id, record.on_time as "onTime", record.total
+  from unnest(${sql.placeholder('memberIds')}::uuid[]) as holder(id)
+  cross join lateral ${onTimeRecordSql(sql`holder.id`, sql.placeholder('today'))} as record`);
+
 export async function stageView(
   queries: Queries,
   stage: StageRecord,
-  viewer: Caller
+  viewer: Caller,
+  today: Day
 ): Promise<Stage> {
-  const records = await onTimeRecords(queries, holdersOf(stage));
+  const rows = await readRecords(queries, { memberIds: holdersOf(stage), today });
+  const records = new Map(rows.map(({ id, ...record }) => [id, record]));
   return {
     ...withEnding(stage, viewer),
     positions: stage.positions.map((position) => ({
       ...position,
-      record: position.memberId
-        ? (records.get(position.memberId) ?? { onTime: 0, total: 0 })
-        : null,
+      record: records.get(position.memberId ?? '') ?? null,
     })),
   };
 }
@@ -47,13 +52,15 @@ export async function ownStages(
   const after = readCursor(query, z.tuple([z.int32(), z.int()]));
   const phase = sql<number>`case status
     when 'running' then 0 when 'completed' then 2 when 'cancelled' then 2 else 1 end`;
-  const isOwn = sql`id = any(array(
-    select stage_id from positions where member_id = ${viewer.id}
-    union select id from stages where creator_id = ${viewer.id}))`;
   const rows = await queries
     .select({ ...getTableColumns(stages), phase })
     .from(stages)
-    .where(and(isOwn, after && sql`(${phase}, -serial) > (${after[0]}, ${-after[1]})`))
+    .where(
+      and(
+        createdOrJoinedBy(viewer.id),
+        after && sql`(${phase}, -serial) > (${after[0]}, ${-after[1]})`
+      )
+    )
     .orderBy(phase, desc(stages.serial))
     .limit(query.limit + 1);
   const page = toPage(rows, query, (row) => [row.phase, row.serial]);
