@@ -13,7 +13,13 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 
-import { amountColumn, idColumn, instantColumn, serialColumn } from '../../platform/database';
+import {
+  amountColumn,
+  idColumn,
+  instantColumn,
+  serialColumn,
+  tsvector,
+} from '../../platform/database';
 import { users } from '../accounts/tables';
 
 export const collections = pgTable(
@@ -33,6 +39,7 @@ export const products = pgTable(
     id: idColumn(),
     serial: serialColumn().unique('products_serial'),
     name: text().notNull(),
+    nameEndings: tsvector().notNull(),
     description: text().notNull().default(''),
     price: amountColumn().notNull(),
     listPrice: amountColumn(),
@@ -47,6 +54,7 @@ export const products = pgTable(
   (table) => [
     index().on(table.collectionId, table.serial),
     index().on(table.memberOnly, table.serial),
+    index().using('gin', table.nameEndings).with({ fastupdate: false }),
     check('stock_not_negative', sql`stock >= 0`),
   ]
 );

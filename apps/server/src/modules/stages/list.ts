@@ -4,10 +4,9 @@ import { and, gte, lte, sql } from 'drizzle-orm';
 import type { Column, SQL } from 'drizzle-orm';
 import * as z from 'zod';
 
-import { readCursor, rowsOf, statement, toPage } from '../../platform';
+import { nameQuery, readCursor, rowsOf, statement, toPage } from '../../platform';
 import type { Queries } from '../../platform';
 
-import { nameQuery } from './search';
 import { stageOffers } from './tables';
 
 interface OfferRow {

@@ -1,12 +1,11 @@
 import { audienceRank, AUDIENCES, bestByBudget, STAGE_PAYOUT_WON } from '@group-savings/core';
 import { inArray, sql } from 'drizzle-orm';
 
-import { rowsAs } from '../../platform';
+import { nameEndings, rowsAs } from '../../platform';
 import type { Tx } from '../../platform';
 
 import { lockStages, summaryOf } from './records';
 import type { StageRecord } from './records';
-import { nameEndings } from './search';
 import { stageOffers, stages } from './tables';
 
 type Offer = typeof stageOffers.$inferInsert;

@@ -2,7 +2,6 @@ import { AUDIENCES, STAGE_CANCEL_CAUSES, STAGE_STATUSES } from '@group-savings/c
 import type { ListedStage, PositionTerms } from '@group-savings/core';
 import {
   bigint,
-  customType,
   date,
   doublePrecision,
   index,
@@ -16,10 +15,8 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 
-import { idColumn, instantColumn, serialColumn } from '../../platform/database';
+import { idColumn, instantColumn, serialColumn, tsvector } from '../../platform/database';
 import { users } from '../accounts/tables';
-
-const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
 
 export const stageRunOrder = pgSequence('stage_run_order');
 

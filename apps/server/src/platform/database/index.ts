@@ -1,4 +1,5 @@
 export * from './columns';
 export * from './faults';
 export * from './handle';
+export * from './search';
 export * from './sql';

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { picturePath } from '../community';
 import type { RouteTable } from '../route';
 import {
   id,
@@ -12,6 +13,7 @@ import {
   requiredText,
   typedAmount,
   typedDay,
+  typedDigits,
   won,
 } from '../shapes';
 
@@ -37,9 +39,7 @@ const productChanges = z
     description: optionalText(2000),
     price,
     listPrice: price.nullable(),
-    images: z
-      .array(z.string().regex(/^\/pictures\/\w[\w.-]{0,99}$/, 'product_picture'))
-      .max(MAX_PRODUCT_PICTURES, 'product_picture'),
+    images: z.array(picturePath).max(MAX_PRODUCT_PICTURES, 'product_picture'),
     options: z
       .array(productOptionInput)
       .max(MAX_PRODUCT_OPTIONS, 'too_long')
@@ -130,7 +130,9 @@ export const shopOperatorRoutes = {
     summary: 'Orders, newest first. Those waiting to ship come oldest first',
     query: pageQuery.extend({
       status: z.enum(ORDER_STATUSES).optional(),
-      number: z.coerce.number<number | string>().int().optional(),
+      number: typedDigits(/^\d{1,9}$/, 'invalid')
+        .transform(Number)
+        .optional(),
       userId: id.optional(),
     }),
     response: pageOf(orderShape),

@@ -64,6 +64,13 @@ const orderItemShape = z.object({
 });
 export type OrderItem = z.output<typeof orderItemShape>;
 
+/** A line at the product's present price, in its first option unless another is chosen. */
+export function orderItem(product: Product, qty: number, chosen?: string | null): OrderItem {
+  const { name, price, options, images } = product;
+  const option = chosen ?? options[0] ?? null;
+  return { productId: product.id, name, price, qty, option, image: images[0] ?? null };
+}
+
 export const orderShape = z.object({
   id,
   /** Short enough to read out to support. */

@@ -1,5 +1,9 @@
+import { customType } from 'drizzle-orm/pg-core';
+
+export const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
+
 // Normalising can turn one character into many, and a lexeme has a limited size.
-const MAX_LETTERS = 60;
+const MAX_LETTERS = 100;
 
 /** Case and spacing vary with whoever types a Korean name, so both are ignored. */
 function letters(text: string): string[] {

@@ -1,0 +1,1 @@
+export { OrderList as default } from '@/features/shop/components/OrderList';
