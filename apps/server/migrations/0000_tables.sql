@@ -571,6 +571,7 @@ ALTER TABLE "withdrawals" ADD CONSTRAINT "withdrawals_member_id_users_id_fk" FOR
 ALTER TABLE "sandbox_demo_cast" ADD CONSTRAINT "sandbox_demo_cast_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "ledger_postings_from_owner_from_kind_id_index" ON "ledger_postings" USING btree ("from_owner","from_kind","id") WHERE "ledger_postings"."from_owner" is not null;--> statement-breakpoint
 CREATE INDEX "ledger_postings_to_owner_to_kind_id_index" ON "ledger_postings" USING btree ("to_owner","to_kind","id") WHERE "ledger_postings"."to_owner" is not null;--> statement-breakpoint
+CREATE INDEX "ledger_postings_occurred_at_index" ON "ledger_postings" USING brin ("occurred_at");--> statement-breakpoint
 CREATE INDEX "sign_ins_user_id_index" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_ins_refreshed_at_index" ON "sign_ins" USING btree ("refreshed_at");--> statement-breakpoint
 CREATE INDEX "token_pairs_sign_in_id_index" ON "token_pairs" USING btree ("sign_in_id");--> statement-breakpoint
@@ -631,6 +632,9 @@ CREATE INDEX "transfers_member_id_serial_index" ON "transfers" USING btree ("mem
 CREATE INDEX "transfers_state_serial_index" ON "transfers" USING btree ("state","serial");--> statement-breakpoint
 CREATE INDEX "withdrawals_member_id_serial_index" ON "withdrawals" USING btree ("member_id","serial");--> statement-breakpoint
 CREATE INDEX "withdrawals_status_serial_index" ON "withdrawals" USING btree ("status","serial");--> statement-breakpoint
+CREATE INDEX "audit_entries_operator_id_id_index" ON "audit_entries" USING btree ("operator_id","id");--> statement-breakpoint
+CREATE INDEX "audit_entries_action_id_index" ON "audit_entries" USING btree ("action","id");--> statement-breakpoint
+CREATE INDEX "audit_entries_subject_id_index" ON "audit_entries" USING btree ("subject","id");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "sandbox_card_charges_order_id_index" ON "sandbox_card_charges" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "sandbox_card_charges_asked_at_index" ON "sandbox_card_charges" USING btree ("asked_at") WHERE status = 'pending';

@@ -1,7 +1,7 @@
-import { groupDigits, koreanDay, signedWonText, wonText } from '@group-savings/core';
+import { bankName, groupDigits, koreanDay, signedWonText, wonText } from '@group-savings/core';
 import type { ReactNode } from 'react';
 
-import { useDates } from '../services/language';
+import { useDates, useLanguage } from '../services/language';
 
 import type { Tone } from './layout';
 
@@ -45,4 +45,15 @@ export function MemberLink({
   nickname: string | null;
 }): ReactNode {
   return id ? <a href={`#/members?id=${id}`}>{nickname || id.slice(0, 8)}</a> : '—';
+}
+
+export function BankAccountText({
+  bank,
+  number,
+}: {
+  bank?: string | null;
+  number?: string | null;
+}): ReactNode {
+  const language = useLanguage();
+  return bank && number ? `${bankName(bank, language)} ${number}` : '—';
 }

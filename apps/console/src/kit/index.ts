@@ -23,4 +23,5 @@ export * from './Loaded';
 export * from './PicturesField';
 export * from './RouteForm';
 export * from './Table';
+export * from './Tabs';
 export * from './Toast';

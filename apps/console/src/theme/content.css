@@ -56,6 +56,29 @@ small {
   background: var(--card);
   box-shadow: 0 1px 3px rgb(15 23 42 / 12%);
 }
+.tiles {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(128px, 1fr));
+  gap: 16px;
+}
+.tiles > .card {
+  display: flex;
+  flex-direction: column;
+  padding: 16px;
+  color: inherit;
+  text-decoration: none;
+}
+.tiles > a:hover {
+  background: var(--brand-soft);
+}
+.steps {
+  margin: 0;
+  padding: 0;
+  font-weight: 600;
+}
+.steps > li {
+  margin-left: 24px;
+}
 .figure {
   font-size: 1.5rem;
   font-weight: 700;

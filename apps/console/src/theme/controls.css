@@ -58,6 +58,23 @@ button.chip[aria-pressed='true'] {
   color: var(--brand);
   font-weight: 600;
 }
+.tabs {
+  display: flex;
+  flex-wrap: wrap;
+  border-bottom: 1px solid var(--line);
+}
+.tabs > button {
+  border-radius: 0;
+  background: none;
+  color: var(--subtle);
+}
+.tabs > button[aria-pressed='true'] {
+  box-shadow: 0 2px var(--brand);
+  color: var(--brand);
+}
+summary {
+  cursor: pointer;
+}
 
 input:not([type='checkbox'], [type='radio'], [type='file']),
 select,
@@ -69,6 +86,10 @@ textarea {
   border-radius: 8px;
   background: var(--card);
   color: var(--ink);
+}
+.row > select {
+  width: auto;
+  max-width: 260px;
 }
 input[type='search'] {
   max-width: 440px;

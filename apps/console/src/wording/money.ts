@@ -1,1 +1,125 @@
-export const money = {};
+export const money = {
+  tabs: {
+    transfers: { en: 'Transfers', ko: '입금' },
+    deposits: { en: 'Deposits', ko: '납입금' },
+    arrears: { en: 'Arrears', ko: '미납금' },
+    withdrawals: { en: 'Withdrawals', ko: '출금' },
+    refunds: { en: 'Card refunds', ko: '카드 환불' },
+    holidays: { en: 'Holidays', ko: '공휴일' },
+    ledger: { en: 'Ledger export', ko: '원장 내보내기' },
+  },
+  askAgain: { en: 'Ask again', ko: '다시 요청' },
+  transfers: {
+    none: { en: 'There are no such transfers.', ko: '해당하는 입금이 없어요.' },
+    sent: { en: 'Sent', ko: '입금 시각' },
+    bankId: { en: 'Bank’s transfer id', ko: '은행 거래 번호' },
+    confirmation: { en: 'Confirmation day', ko: '확정일' },
+    assign: { en: 'Assign', ko: '회원 지정' },
+    assignHint: {
+      en: '{{amount}} counts as this member’s payment, as of when it was sent.',
+      ko: '{{amount}}을 입금 시각 기준으로 이 회원이 낸 것으로 처리해요.',
+    },
+    chooseMember: { en: 'Find a member and choose them.', ko: '회원을 찾아 선택해 주세요.' },
+    return: { en: 'Return', ko: '반환' },
+    returnHint: {
+      en: 'The bank sends {{amount}} back to where it came from.',
+      ko: '은행이 {{amount}}을 보낸 계좌로 돌려줘요.',
+    },
+    statuses: {
+      pending: { en: 'Pending', ko: '확인 중' },
+      confirmed: { en: 'Confirmed', ko: '확정' },
+      unmatched: { en: 'Unmatched', ko: '미확인 입금' },
+      returning: { en: 'Being returned', ko: '반환 중' },
+      returned: { en: 'Returned', ko: '반환됨' },
+      reversed: { en: 'Reversed', ko: '취소됨' },
+    },
+  },
+  deposits: {
+    none: { en: 'There are no such deposits.', ko: '해당하는 납입금이 없어요.' },
+    dueDay: { en: 'Due day', ko: '납입일' },
+    stage: { en: 'Stage', ko: '스테이지' },
+    round: { en: 'Month {{round}}', ko: '{{round}}회차' },
+    interest: { en: 'Late interest', ko: '연체 이자' },
+    outstanding: { en: 'Still to send', ko: '남은 금액' },
+    fee: { en: '+ {{amount}} fee', ko: '+ 보증료 {{amount}}' },
+    waived: { en: '{{amount}} waived', ko: '{{amount}} 면제' },
+    covered: { en: 'Fund paid {{amount}}', ko: '기금 대납 {{amount}}' },
+    confirm: { en: 'Confirm now', ko: '바로 확정' },
+    confirmHint: {
+      en: 'Confirms {{amount}} from {{nickname}} without waiting a business day. Check the bank’s statement first.',
+      ko: '{{nickname}} 님의 {{amount}}을 영업일을 기다리지 않고 확정해요. 은행 내역을 먼저 확인해 주세요.',
+    },
+    waive: { en: 'Waive interest', ko: '이자 면제' },
+    waiveHint: {
+      en: '{{nickname}} is let off {{amount}}. Interest starts again tomorrow on whatever is still unpaid.',
+      ko: '{{nickname}} 님의 연체 이자 {{amount}}을 면제해요. 남은 납입금에는 내일부터 다시 이자가 붙어요.',
+    },
+    statuses: {
+      due: { en: 'Due', ko: '납입 예정' },
+      pending: { en: 'Pending', ko: '확인 중' },
+      confirmed: { en: 'Confirmed', ko: '납입 완료' },
+      overdue: { en: 'Overdue', ko: '연체' },
+      covered: { en: 'Covered', ko: '대납' },
+    },
+  },
+  arrears: {
+    none: { en: 'No one is in arrears.', ko: '미납 중인 회원이 없어요.' },
+    band: { en: '{{fromDays}}–{{toDays}} days', ko: '{{fromDays}}~{{toDays}}일' },
+    lastBand: { en: '{{fromDays}} days or more', ko: '{{fromDays}}일 이상' },
+    members: { en: 'Members: {{members}}', ko: '{{members}}명' },
+    oldest: { en: 'Oldest due day', ko: '가장 오래된 납입일' },
+    daysLate: { en: 'Days late', ko: '연체 일수' },
+  },
+  withdrawals: {
+    none: { en: 'There are no such withdrawals.', ko: '해당하는 출금이 없어요.' },
+    from: { en: 'From', ko: '구분' },
+    retryHint: {
+      en: 'The money stays reserved and cannot be sent twice. Unanswered tries so far: {{tries}}.',
+      ko: '금액은 묶여 있고 두 번 송금되지 않아요. 지금까지 {{tries}}번 응답이 없었어요.',
+    },
+    stillPending: {
+      en: 'The bank has no final answer yet. The server keeps asking.',
+      ko: '은행이 아직 결과를 주지 않았어요. 서버가 계속 확인해요.',
+    },
+    statuses: {
+      pending: { en: 'Waiting for the bank', ko: '은행 응답 대기' },
+      paid: { en: 'Paid', ko: '출금 완료' },
+      returned: { en: 'Refused by the bank', ko: '은행 거절' },
+    },
+  },
+  refunds: {
+    none: {
+      en: 'No card refund is waiting for the gateway.',
+      ko: '결제사 응답을 기다리는 카드 환불이 없어요.',
+    },
+    since: { en: 'Waiting since', ko: '요청 시각' },
+    order: { en: 'Order', ko: '주문 번호' },
+    card: { en: 'Card ending', ko: '카드 끝자리' },
+  },
+  holidays: {
+    none: {
+      en: 'This year has no holidays yet. Add them.',
+      ko: '등록된 공휴일이 없어요. 추가해 주세요.',
+    },
+    year: { en: 'Year', ko: '연도' },
+    add: { en: 'Add a holiday', ko: '공휴일 추가' },
+    hint: {
+      en: 'Coming confirmations and payout days move to fit. Past ones stay.',
+      ko: '앞으로의 입금 확정일과 지급일이 함께 바뀌어요. 지난 날짜는 그대로예요.',
+    },
+    final: { en: 'Final', ko: '확정' },
+    expected: { en: 'Expected', ko: '예상' },
+    finalize: { en: 'Mark as final', ko: '확정하기' },
+    finalizeHint: {
+      en: 'Members will see dates up to the end of {{year}} as final. Check the official calendar first.',
+      ko: '{{year}}년 말까지의 날짜가 회원에게 확정으로 보여요. 공식 달력을 먼저 확인해 주세요.',
+    },
+  },
+  ledger: {
+    hint: {
+      en: 'Every movement of won or points in a period, as a CSV file for Excel.',
+      ko: '기간 안의 모든 원화·포인트 거래를 엑셀용 CSV 파일로 받아요.',
+    },
+    download: { en: 'Download', ko: '내려받기' },
+  },
+};

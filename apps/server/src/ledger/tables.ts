@@ -38,6 +38,8 @@ export const ledgerPostings = pgTable(
   (table) => [
     index().on(table.fromOwner, table.fromKind, table.id).where(isNotNull(table.fromOwner)),
     index().on(table.toOwner, table.toKind, table.id).where(isNotNull(table.toOwner)),
+    // Postings arrive nearly in time order, so this finds a period at almost no cost to writes.
+    index().using('brin', table.occurredAt),
     check('amount_positive', sql`amount > 0`),
     check('insufficient_balance', sql`from_balance >= 0 or from_kind = 'points'`),
     check('insufficient_points', sql`from_balance >= 0 or from_kind <> 'points'`),

@@ -19,16 +19,21 @@ export const idempotencyKeys = pgTable(
   (table) => [primaryKey({ columns: [table.userId, table.keyHash] }), index().on(table.createdAt)]
 );
 
-export const auditEntries = pgTable('audit_entries', {
-  id: serialColumn().primaryKey(),
-  operatorId: uuid().notNull(),
-  /** The route's name in the contract. */
-  action: text().notNull(),
-  subject: text(),
-  reason: text(),
-  input: json().$type<Record<string, unknown>>().notNull(),
-  at: instantColumn().notNull(),
-});
+export const auditEntries = pgTable(
+  'audit_entries',
+  {
+    id: serialColumn().primaryKey(),
+    operatorId: uuid().notNull(),
+    /** The route's name in the contract. */
+    action: text().notNull(),
+    subject: text(),
+    reason: text(),
+    input: json().$type<Record<string, unknown>>().notNull(),
+    at: instantColumn().notNull(),
+  },
+  (table) =>
+    [table.operatorId, table.action, table.subject].map((column) => index().on(column, table.id))
+);
 
 export const dailyRuns = pgTable('daily_runs', {
   day: date().primaryKey(),

@@ -6,7 +6,7 @@ import type { Platform } from '../platform';
 import { parseInput, Refusal } from '../refusal';
 import { auditEntries } from '../tables';
 
-import { auditedInput } from './audit';
+import { auditedInput, reasonIn } from './audit';
 import { commitOnce, commitPlainly } from './commit';
 import { allRoutes, bearerToken } from './handler';
 import type { AllRoutes, Authenticate, Call, Caller, Handler } from './handler';
@@ -54,11 +54,12 @@ function serve<R extends Route>(
     const input = inputOf(route, request);
     const key =
       route.idempotent && parseInput(idempotencyHeader, request.headers)['idempotency-key'];
+    const reason = audited ? reasonIn(request.body ?? request.query) : null;
     let committed = false;
 
     async function audit<Result>(queries: Queries, result: Result): Promise<Result> {
       if (!audited || !caller) return result;
-      const act = { operatorId: caller.id, action: name, at: platform.clock.now() };
+      const act = { operatorId: caller.id, action: name, reason, at: platform.clock.now() };
       await queries.insert(auditEntries).values({ ...act, ...auditedInput(input, result) });
       return result;
     }
