@@ -2,6 +2,7 @@ export * from './bus';
 export * from './chunks';
 export * from './clock';
 export * from './database';
+export * from './gathered';
 export type * from './http/api';
 export type * from './http/commit';
 export type * from './http/handler';

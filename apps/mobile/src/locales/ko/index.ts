@@ -1,4 +1,5 @@
 import { account } from './account';
+import { assurance } from './assurance';
 import { common } from './common';
 import { community } from './community';
 import { home } from './home';
@@ -12,6 +13,7 @@ import { wallet } from './wallet';
 
 export const ko = {
   account,
+  assurance,
   common,
   community,
   home,

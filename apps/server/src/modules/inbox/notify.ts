@@ -1,5 +1,6 @@
 import type { Day, NoticeKind } from '@group-savings/core';
 import { sql } from 'drizzle-orm';
+import type { SQL } from 'drizzle-orm';
 
 import { rowsAs, rowsOf, tell } from '../../platform';
 import type { Queries } from '../../platform';
@@ -36,16 +37,20 @@ const COLUMN_TYPES = {
   day: 'date',
 };
 
-/** Puts notices into inboxes and tells their owners' sockets. Repeating a notice does nothing. */
-export async function notify(queries: Queries, news: readonly NewNotice[]): Promise<void> {
-  if (news.length === 0) return;
-  const rows = news.map((notice: NoticeRow) => ({ ...notice, at: notice.at.toISOString() }));
+/** As `notify`, for a query that gives the account, kind, ref, instant, stage, amount and day. */
+export async function notifySelected(queries: Queries, selection: SQL): Promise<void> {
   const told = await rowsOf<{ userId: string }>(
     queries,
-    sql`insert into notices (user_id, kind, ref, at, stage_id, amount, day)
-      select * from ${rowsAs('news', rows, COLUMN_TYPES)}
+    sql`insert into notices (user_id, kind, ref, at, stage_id, amount, day) ${selection}
       on conflict (user_id, kind, ref) do nothing returning user_id as "userId"`
   );
   const userIds = told.map(({ userId }) => userId);
   await tell(queries, userIds, 'inbox:new', {});
+}
+
+/** Puts notices into inboxes and tells their owners' sockets. Repeating a notice does nothing. */
+export async function notify(queries: Queries, news: readonly NewNotice[]): Promise<void> {
+  if (news.length === 0) return;
+  const rows = news.map((notice: NoticeRow) => ({ ...notice, at: notice.at.toISOString() }));
+  await notifySelected(queries, sql`select * from ${rowsAs('news', rows, COLUMN_TYPES)}`);
 }

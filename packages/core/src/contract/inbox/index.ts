@@ -25,8 +25,8 @@ export const NOTICE_KINDS = [
 ] as const;
 export type NoticeKind = (typeof NOTICE_KINDS)[number];
 
-/** An unpaid deposit is recalled this many days before its due day. */
-export const REMINDER_DAYS_AHEAD = [3, 1, 0] as const;
+/** An unpaid deposit is recalled this many days before its due day, and last on the day after. */
+export const REMINDER_DAYS_AHEAD = [3, 1, 0, -1] as const;
 
 /** Only facts: the app puts them into words, in its own language. */
 export const noticeShape = z.object({

@@ -1,3 +1,5 @@
+import { useMidnightRefresh } from '@/features/home/hooks/useMidnightRefresh';
+import { useReminders } from '@/features/inbox/hooks/useReminders';
 import { useShareRewards } from '@/features/points/hooks/useShareRewards';
 
 import { useLiveReads } from '../hooks/useLiveReads';
@@ -5,6 +7,8 @@ import { useLiveReads } from '../hooks/useLiveReads';
 /** What runs for as long as someone is signed in, whichever screen is open. */
 export function SignedInWork(): null {
   useLiveReads();
+  useMidnightRefresh();
+  useReminders();
   useShareRewards();
   return null;
 }
