@@ -1,4 +1,5 @@
 import { accountsModule } from './accounts';
+import { arrearsModule } from './arrears';
 import { communityModule } from './community';
 import { depositsModule } from './deposits';
 import { holidaysModule } from './holidays';
@@ -13,6 +14,7 @@ import { pointsModule } from './points';
 import { shopModule } from './shop';
 import { stagesModule } from './stages';
 import { supportModule } from './support';
+import { transfersModule } from './transfers';
 import { walletModule } from './wallet';
 
 const features: ServerModule[] = [
@@ -22,6 +24,8 @@ const features: ServerModule[] = [
   stagesModule,
   depositsModule,
   payoutsModule,
+  transfersModule,
+  arrearsModule,
   walletModule,
   picturesModule,
   shopModule,

@@ -1,7 +1,21 @@
 import type { ServerModule } from '../module';
 
+import { announceConfirmations, announceOverdue, spendPrepaidCredit } from './daily';
+import { registerDepositRoutes } from './routes';
+
+export * from './confirming';
+export { idsFrom } from './daily';
+export * from './repayment';
 export * from './schedule';
 export * from './settle';
 export * from './standing';
+export * from './views';
 
-export const depositsModule: ServerModule = {};
+export const depositsModule: ServerModule = {
+  register: registerDepositRoutes,
+  daily: {
+    confirmations: announceConfirmations,
+    overdueDeposits: announceOverdue,
+    prepaidCredit: spendPrepaidCredit,
+  },
+};

@@ -3,6 +3,7 @@ import type { Day } from '@group-savings/core';
 import { sql } from 'drizzle-orm';
 import type { SQL, SQLWrapper } from 'drizzle-orm';
 
+import { balanceSql } from '../../ledger';
 import { onlyRow, statement } from '../../platform';
 import type { Queries } from '../../platform';
 
@@ -22,13 +23,17 @@ export function outstandingSql(today: Value): SQL<number> {
     + greatest(0, (${wonDays}) * ${rate} - deposit.waived_interest))`;
 }
 
+function reversedRefundsSql(memberId: Value): SQL<number> {
+  return sql`(select coalesce(sum(refund.shortfall), 0) from credit_refunds refund
+    where refund.member_id = ${memberId})`;
+}
+
 /** All that a member owes past its due time. */
 export function arrearsSql(memberId: Value, today: Value): SQL<number> {
   return sql`((select coalesce(sum(${outstandingSql(today)}), 0) from deposits deposit
       where deposit.member_id = ${memberId} and deposit.received_at is null
         and deposit.due_on < ${today}::date)
-    + (select coalesce(sum(refund.shortfall), 0) from credit_refunds refund
-      where refund.member_id = ${memberId}))`;
+    + ${reversedRefundsSql(memberId)})`;
 }
 
 /** Arrears that have been repaid by transfers not yet confirmed. */
@@ -48,12 +53,55 @@ export function asOf(at: Date): { now: string; today: Day } {
 const [today, now] = [sql.placeholder('today'), sql.placeholder('now')];
 const askedMembers = sql`unnest(${sql.placeholder('memberIds')}::uuid[]) as member(id)`;
 
-const readArrears = statement<{ arrears: number }>(
-  sql`select ${arrearsSql(sql.placeholder('memberId'), today)} as arrears`
+const readArrears = statement<{ id: string; arrears: number }>(
+  sql`select member.id, ${arrearsSql(sql`member.id`, today)} as arrears from ${askedMembers}`
 );
 
 export async function arrearsOf(queries: Queries, memberId: string, day: Day): Promise<number> {
-  return onlyRow(await readArrears(queries, { memberId, today: day })).arrears;
+  return onlyRow(await readArrears(queries, { memberIds: [memberId], today: day })).arrears;
+}
+
+export async function arrearsAmong(
+  queries: Queries,
+  memberIds: readonly string[],
+  day: Day
+): Promise<Map<string, number>> {
+  const rows = await readArrears(queries, { memberIds, today: day });
+  return new Map(rows.map(({ id, arrears }) => [id, arrears]));
+}
+
+/** All of a member's money, in one snapshot. */
+export interface Standing {
+  walletBalance: number;
+  prepaidCredit: number;
+  refundableCredit: number;
+  heldPayouts: number;
+  withdrawing: number;
+  arrears: number;
+  reversedRefunds: number;
+  repaymentPending: number;
+  /** When the transfers that are still unconfirmed will be confirmed. */
+  confirmsAt: Date | null;
+}
+
+const theMember = sql`${sql.placeholder('memberId')}::uuid`;
+
+// Credit is spent oldest first, so the unconfirmed transfers are the last of it to go.
+const readStanding = statement<Standing>(sql`
+  select ${balanceSql(theMember, 'wallet')} as "walletBalance",
+    ${balanceSql(theMember, 'prepaid')} as "prepaidCredit",
+    greatest(0, ${balanceSql(theMember, 'prepaid')} - coalesce(sum(amount), 0)) as "refundableCredit",
+    ${balanceSql(theMember, 'held_payout')} as "heldPayouts",
+    ${balanceSql(theMember, 'withdrawing')} as withdrawing,
+    ${arrearsSql(theMember, today)} as arrears,
+    ${reversedRefundsSql(theMember)} as "reversedRefunds",
+    ${repaymentPendingSql(theMember, now)} as "repaymentPending",
+    max(confirms_at) as "confirmsAt"
+  from payments
+  where member_id = ${theMember} and reversed_at is null and confirms_at > ${now}::timestamptz`);
+
+export async function standingOf(queries: Queries, memberId: string, at: Date): Promise<Standing> {
+  return onlyRow(await readStanding(queries, { memberId, ...asOf(at) }));
 }
 
 const readRestrictions = statement<{ id: string; amount: number }>(sql`

@@ -1,9 +1,12 @@
+import { koreanDay } from '@group-savings/core';
 import type { Day } from '@group-savings/core';
 import { eq, sql } from 'drizzle-orm';
 
-import { statement, StoredValue } from '../../platform';
+import { Refusal, statement, StoredValue } from '../../platform';
 import type { Queries, Tx } from '../../platform';
+import { moveConfirmations } from '../deposits';
 import type { ServerModule } from '../module';
+import { movePayoutDays } from '../payouts';
 
 import { STARTER_HOLIDAYS, STARTER_PROVISIONAL_FROM } from './starter';
 import { holidays } from './tables';
@@ -16,13 +19,15 @@ export async function holidaySet(queries: Queries): Promise<Set<Day>> {
   return new Set((await readDays(queries, {})).map(({ day }) => day));
 }
 
-/** Gives the new set. The caller moves the dates that depend on it, in the same transaction. */
-export async function setHoliday(tx: Tx, day: Day, isHoliday: boolean): Promise<Set<Day>> {
+async function setHoliday(tx: Tx, day: Day, isHoliday: boolean, now: Date): Promise<void> {
+  if (day < koreanDay(now)) throw new Refusal('holiday_past');
   // Waits for each transaction that has read the old set, so that none stores a stale date.
   await tx.execute(sql`lock table holidays`);
   if (isHoliday) await tx.insert(holidays).values({ day }).onConflictDoNothing();
   else await tx.delete(holidays).where(eq(holidays.day, day));
-  return holidaySet(tx);
+  const days = await holidaySet(tx);
+  await moveConfirmations(tx, days, now);
+  await movePayoutDays(tx, days, koreanDay(now));
 }
 
 export const holidaysModule: ServerModule = {
@@ -30,11 +35,19 @@ export const holidaysModule: ServerModule = {
     await tx.insert(holidays).values(STARTER_HOLIDAYS.map((day) => ({ day })));
   },
 
-  register(api, { db }) {
+  register(api, { db, clock }) {
     api.handle('getHolidays', async () => ({
       days: [...(await holidaySet(db))],
       provisionalFrom: (await provisionalFrom.read(db)) ?? STARTER_PROVISIONAL_FROM,
     }));
+
+    api.handle('addHoliday', ({ body, commit }) =>
+      commit((tx) => setHoliday(tx, body.day, true, clock.now()))
+    );
+
+    api.handle('removeHoliday', ({ params, commit }) =>
+      commit((tx) => setHoliday(tx, params.day, false, clock.now()))
+    );
 
     api.handle('finalizeHolidays', ({ body, commit }) =>
       commit((tx) => provisionalFrom.write(tx, `${body.year + 1}-01-01`))

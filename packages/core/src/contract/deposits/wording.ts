@@ -4,13 +4,13 @@ export const depositRefusals = {
   kept_for_arrears: {
     status: 409,
     en: 'Until your arrears are repaid and confirmed, you can use {{available}} of your wallet.',
-    ko: '연체금 상환이 확인될 때까지 지갑에서 {{available}}만 쓸 수 있어요.',
+    ko: '미납금 상환이 확인될 때까지 지갑에서 {{available}}만 쓸 수 있어요.',
   },
-  nothing_owed: { status: 409, en: 'You have no arrears to repay.', ko: '갚을 연체금이 없어요.' },
+  nothing_owed: { status: 409, en: 'You have no arrears to repay.', ko: '갚을 미납금이 없어요.' },
   more_than_owed: {
     status: 409,
     en: 'That is more than your arrears of {{arrears}}.',
-    ko: '연체금 {{arrears}}보다 큰 금액이에요.',
+    ko: '미납금 {{arrears}}보다 큰 금액이에요.',
   },
   credit_unconfirmed: {
     status: 409,
