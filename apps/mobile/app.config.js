@@ -1,5 +1,9 @@
 const { version } = require('./package.json');
 
+const serverUrl = process.env.SERVER_URL?.trim().replace(/\/+$/, '').toLowerCase() || undefined;
+if (serverUrl && !/^https?:\/\/[^\s/]+$/.test(serverUrl))
+  throw new Error('SERVER_URL needs a scheme and a host, as in http://192.168.0.10:4000.');
+
 module.exports = {
   name: 'Group Savings',
   slug: 'group-savings',
@@ -11,6 +15,8 @@ module.exports = {
   ios: { bundleIdentifier: 'app.groupsavings' },
   android: {
     package: 'app.groupsavings',
+    // The offline cache holds balances and account numbers.
+    allowBackup: false,
     adaptiveIcon: { foregroundImage: './src/assets/icon.png', backgroundColor: '#6D28D9' },
   },
   web: { bundler: 'metro', output: 'single', favicon: './src/assets/icon.png' },
@@ -31,5 +37,5 @@ module.exports = {
   ],
   // Only the web export sets a base path: it would leak into the phones' bundle addresses.
   experiments: { baseUrl: process.env.WEB_BASE_PATH },
-  extra: { serverUrl: process.env.SERVER_URL ?? 'http://127.0.0.1:4000' },
+  extra: { serverUrl },
 };

@@ -69,12 +69,21 @@ export function createCalls<Table extends RouteTable>({
 }: CallSetup<Table>): Calls<Table> {
   const http = axios.create({ baseURL, timeout: 30_000 });
   let rotation: Promise<void> | undefined;
+  let sent = 0;
+  let newestAnswered = 0;
+
+  /** A call that times out long after a later one was answered says nothing about the present. */
+  function noteContact(turn: number, answered: boolean): void {
+    if (answered) newestAnswered = Math.max(newestAnswered, turn);
+    if (answered || turn > newestAnswered) onContact?.(answered);
+  }
 
   async function request<Result>(
     route: Route,
     input: AnyInput,
     { idempotencyKey, download, accessToken }: CallOptions & { accessToken?: string } = {}
   ): Promise<Result> {
+    const turn = ++sent;
     try {
       const { data } = await http.request<Result>({
         method: route.method,
@@ -88,7 +97,7 @@ export function createCalls<Table extends RouteTable>({
         },
         ...(download && { responseType: 'blob', timeout: 0 }),
       });
-      onContact?.(true);
+      noteContact(turn, true);
       return data;
     } catch (error) {
       if (!axios.isAxiosError(error)) throw error;
@@ -96,7 +105,7 @@ export function createCalls<Table extends RouteTable>({
       const body: unknown = download && response ? await jsonOf(response.data) : response?.data;
       // An answer in any other shape came from a proxy, not from our server.
       const { data: refusal } = errorShape.safeParse(body);
-      onContact?.(refusal !== undefined);
+      noteContact(turn, refusal !== undefined);
       throw refusal && response
         ? new ApiFailure(response.status, refusal)
         : new ApiFailure(0, { code: 'unreachable', message: error.message });
@@ -128,8 +137,8 @@ export function createCalls<Table extends RouteTable>({
     options: CallOptions = {}
   ): Promise<Result> {
     const route = routes[name] as Route;
-    const attempt = (sent: Tokens | null): Promise<Result> =>
-      request(route, input, { ...options, accessToken: sent?.accessToken });
+    const attempt = (shown: Tokens | null): Promise<Result> =>
+      request(route, input, { ...options, accessToken: shown?.accessToken });
     const held = route.access === 'public' ? null : tokens.current();
     try {
       return await attempt(held);

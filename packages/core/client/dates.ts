@@ -1,8 +1,9 @@
-import type { Language } from '../src';
-import { koreanDay, koreanMinuteOfDay } from '../src';
 import dayjs from 'dayjs';
 import 'dayjs/locale/ko';
 import utc from 'dayjs/plugin/utc';
+
+import type { Language } from '../src';
+import { koreanDay, koreanMinuteOfDay } from '../src';
 
 dayjs.extend(utc);
 

@@ -1,4 +1,4 @@
-import { onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { create } from 'zustand';
 import type { StoreApi, UseBoundStore } from 'zustand';
@@ -104,11 +104,13 @@ export function createSocket({
 
   function keepSocketOpen(): () => void {
     connect();
-    const stopWatching = onlineManager.subscribe((online) => (online ? connect() : disconnect()));
-    return () => {
-      stopWatching();
-      disconnect();
-    };
+    const stops = [
+      onlineManager.subscribe((online) => (online ? connect() : disconnect())),
+      // A sleeping device loses its connections without being told.
+      focusManager.subscribe((focused) => focused && onlineManager.isOnline() && connect()),
+      disconnect,
+    ];
+    return () => stops.forEach((stop) => stop());
   }
 
   return { useSocket, onSocketEvent, useSocketEvent, sendFrame, keepSocketOpen };

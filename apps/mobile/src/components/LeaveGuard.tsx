@@ -6,6 +6,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from './Sheet';
 
+export const goesBack = ({ type }: NavigationAction): boolean => ['GO_BACK', 'POP'].includes(type);
+
 /** Asks before going back. Moving on after a save is let through. */
 export function LeaveGuard(): ReactNode {
   const { t } = useTranslation();
@@ -13,7 +15,7 @@ export function LeaveGuard(): ReactNode {
   const [held, setHeld] = useState<NavigationAction>();
 
   usePreventRemove(true, ({ data: { action } }) =>
-    ['GO_BACK', 'POP'].includes(action.type) ? setHeld(action) : navigation.dispatch(action)
+    goesBack(action) ? setHeld(action) : navigation.dispatch(action)
   );
 
   return (

@@ -2,16 +2,18 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useOnline } from '@/hooks';
 
+import { AboveKeyboard } from './AboveKeyboard';
 import { Icon } from './Icon';
 import { LeaveGuard } from './LeaveGuard';
 import type { MastheadProps } from './Masthead';
 import { Masthead } from './Masthead';
 import { Text } from './Text';
+import { useFieldInView } from './useFieldInView';
 import { usePullToRefresh } from './usePullToRefresh';
 
 function OfflineBanner(): ReactNode {
@@ -53,23 +55,26 @@ export function Screen({
 }: Props): ReactNode {
   const { bottom } = useSafeAreaInsets();
   const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const clearance = aboveTabBar ? 0 : bottom;
+  const { scroller, content } = useFieldInView();
   const refreshControl = usePullToRefresh(onRefresh);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-      <View
-        role="main"
-        className="flex-1 bg-page"
-        style={{ paddingBottom: aboveTabBar ? 0 : bottom }}>
+    <AboveKeyboard clearance={clearance}>
+      <View role="main" className="flex-1 bg-page" style={{ paddingBottom: clearance }}>
         <Masthead {...masthead} />
         <View className="w-full max-w-2xl flex-1 self-center">
           <OfflineBanner />
           {scroll ? (
             <ScrollView
+              {...scroller}
+              scrollEventThrottle={16}
               tabIndex={0}
               keyboardShouldPersistTaps="handled"
               refreshControl={refreshControl}>
-              <View className="gap-4 p-4 pb-6">{children}</View>
+              <View ref={content} className="gap-4 p-4 pb-6">
+                {children}
+              </View>
             </ScrollView>
           ) : (
             <View className="flex-1">{children}</View>
@@ -78,6 +83,6 @@ export function Screen({
         </View>
         {unsaved && <LeaveGuard />}
       </View>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }

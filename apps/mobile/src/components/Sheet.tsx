@@ -1,29 +1,44 @@
 import type { BottomSheetBackdropProps, BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
-import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetScrollView,
+  useBottomSheet,
+} from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, View } from 'react-native';
+import { Keyboard, Modal, Pressable, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { WriteState } from '@/hooks';
 import { PaletteView } from '@/theme/PaletteView';
 
+import { AboveKeyboard } from './AboveKeyboard';
 import { Button } from './Button';
 import { IconButton } from './Icon';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
+import { useFieldInView } from './useFieldInView';
 
+/** A tap outside first puts the keyboard away, since a number pad has no key for that. */
 function Backdrop(props: BottomSheetBackdropProps): ReactNode {
+  const { close } = useBottomSheet();
   return (
     <View aria-hidden className="absolute inset-0">
       <BottomSheetBackdrop
         {...props}
         appearsOnIndex={0}
         disappearsOnIndex={-1}
+        pressBehavior="none"
         accessible={false}
         accessibilityRole="none"
+      />
+      <Pressable
+        tabIndex={-1}
+        className="absolute inset-0"
+        onPress={() => (Keyboard.isVisible() ? Keyboard.dismiss() : close())}
       />
     </View>
   );
@@ -53,9 +68,15 @@ interface Props extends PropsWithChildren {
 export function Sheet({ open, onClose, title, footer, children }: Props): ReactNode {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
-  const focused = useIsFocused();
-  if (!open || !focused) return null;
+  const shown = useIsFocused() && open;
+  const { scroller, content } = useFieldInView();
 
+  // The keyboard of the form below would cover the sheet.
+  useEffect(() => {
+    if (shown && Keyboard.isVisible()) Keyboard.dismiss();
+  }, [shown]);
+
+  if (!shown) return null;
   return (
     <Modal
       transparent
@@ -64,7 +85,7 @@ export function Sheet({ open, onClose, title, footer, children }: Props): ReactN
       aria-label={title}
       onRequestClose={onClose}>
       <PaletteView>
-        <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <AboveKeyboard clearance={bottom}>
           <GestureHandlerRootView>
             <BottomSheet
               enablePanDownToClose
@@ -77,8 +98,9 @@ export function Sheet({ open, onClose, title, footer, children }: Props): ReactN
               backgroundComponent={Ground}
               handleComponent={Handle}
               onClose={onClose}>
-              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <BottomSheetScrollView {...scroller} keyboardShouldPersistTaps="handled">
                 <View
+                  ref={content}
                   className="w-full max-w-2xl gap-4 self-center px-4"
                   style={{ paddingBottom: bottom + 16 }}>
                   <View className="-mb-2 -mr-2 flex-row items-center">
@@ -98,7 +120,7 @@ export function Sheet({ open, onClose, title, footer, children }: Props): ReactN
               </BottomSheetScrollView>
             </BottomSheet>
           </GestureHandlerRootView>
-        </KeyboardAvoidingView>
+        </AboveKeyboard>
         <ToastHost />
       </PaletteView>
     </Modal>

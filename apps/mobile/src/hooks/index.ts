@@ -1,11 +1,12 @@
+export type { Paged, Read, WriteState } from '@group-savings/core/client';
+export { useDebounced, useOnline } from '@group-savings/core/client';
+
+export { useSocketEvent } from '@/services/socket';
 export { usePalette, useScheme } from '@/theme/usePalette';
 
 export * from './useClock';
-export * from './useDebounced';
 export * from './useLanguage';
 export * from './useMe';
-export * from './useOnline';
 export * from './useRead';
 export * from './useShapeForm';
-export * from './useSocketEvent';
 export * from './useWrite';

@@ -1,8 +1,8 @@
 import type { Language } from '@group-savings/core';
+import type { DateWriters } from '@group-savings/core/client';
+import { datesIn } from '@group-savings/core/client';
 
 import { usePreferences } from '@/stores/preferences';
-import type { DateWriters } from '@/utils/dates';
-import { datesIn } from '@/utils/dates';
 
 const DATES = { ko: datesIn('ko'), en: datesIn('en') };
 

@@ -1,7 +1,7 @@
 import type { Me } from '@group-savings/core';
+import type { Read } from '@group-savings/core/client';
 import { router } from 'expo-router';
 
-import type { Read } from './useRead';
 import { useRead } from './useRead';
 
 export function useMe(): Read<Me> {

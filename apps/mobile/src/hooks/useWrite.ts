@@ -1,111 +1,12 @@
-import type { RouteName } from '@group-savings/core';
-import { useMutation } from '@tanstack/react-query';
-import { useRef } from 'react';
+import type { RouteName, Routes } from '@group-savings/core';
+import type { Write as RouteWrite } from '@group-savings/core/client';
+import { createUseWrite } from '@group-savings/core/client';
 
-import type { AnyInput, Input, InputThen, Output } from '@/services/api';
 import { callRoute } from '@/services/api';
 import { refreshReads } from '@/services/cache';
-import { ApiFailure, failureText } from '@/services/failure';
+import { failureText } from '@/services/failure';
 import { toast } from '@/services/toast';
-import { randomId } from '@/utils/randomId';
 
-import { useOnline } from './useOnline';
+export type Write<Name extends RouteName> = RouteWrite<Routes[Name]>;
 
-// A quick server can answer between the two halves of a double tap.
-const DOUBLE_TAP_MS = 500;
-
-/** What is needed of a react-hook-form form, whatever its fields. */
-interface FormErrors {
-  getValues: (name: never) => unknown;
-  setError: (name: never, error: { message: string }) => void;
-}
-
-export interface WriteOptions<Name extends RouteName> {
-  onSuccess?: (result: Output<Name>, input: Input<Name>) => unknown;
-  /** Return true when the screen shows the failure itself, in place of a toast. */
-  onError?: (error: ApiFailure, input: Input<Name>) => unknown;
-  /** The text of a toast on success. */
-  done?: string;
-  /** Shows the server's hints beside this form's fields. */
-  form?: FormErrors;
-  /** The reads that it can change. All of them, unless stated. */
-  refreshes?: readonly RouteName[];
-}
-
-export interface WriteState {
-  pending: boolean;
-  /** Under way, or offline. */
-  disabled: boolean;
-}
-
-export interface Write<Name extends RouteName> extends WriteState {
-  send: (...input: InputThen<Name>) => void;
-  data: Output<Name> | undefined;
-  error: ApiFailure | null;
-  reset: () => void;
-}
-
-interface Attempt<Name extends RouteName> {
-  input: Input<Name>;
-  idempotencyKey: string;
-  sentAt: number;
-  outcome: 'pending' | 'done' | 'failed';
-}
-
-function showBesideFields(form: FormErrors, error: ApiFailure): boolean {
-  const known = Object.entries(error.fieldCodes).filter(
-    ([field]) => form.getValues(field as never) !== undefined
-  );
-  known.forEach(([field, message]) => form.setError(field as never, { message }));
-  return known.length > 0;
-}
-
-export function useWrite<Name extends RouteName>(
-  name: Name,
-  options: WriteOptions<Name> = {}
-): Write<Name> {
-  const online = useOnline();
-  const latest = useRef<Attempt<Name>>(undefined);
-
-  const mutation = useMutation<Output<Name>, ApiFailure, Attempt<Name>>({
-    mutationFn: ({ input, idempotencyKey }) =>
-      callRoute(name, input as AnyInput, { idempotencyKey }),
-    onSuccess: async (result, { input }) => {
-      await options.onSuccess?.(result, input);
-      if (options.done) toast.success(options.done);
-    },
-    onError: (error, attempt) => {
-      if (error instanceof ApiFailure) {
-        if (options.onError?.(error, attempt.input) === true) return;
-        if (options.form && showBesideFields(options.form, error)) return;
-      }
-      toast.error(failureText(error), error.temporary ? () => start(attempt) : undefined);
-    },
-    // A refusal often means that the screen was out of date, so it refreshes too.
-    onSettled: async (_result, error, attempt) => {
-      const refreshed = refreshReads(options.refreshes);
-      attempt.outcome = error ? 'failed' : 'done';
-      if (!error) await refreshed;
-    },
-  });
-
-  function start({ input, idempotencyKey }: Pick<Attempt<Name>, 'input' | 'idempotencyKey'>): void {
-    if (latest.current?.outcome === 'failed') toast.withdrawRetry();
-    latest.current = { input, idempotencyKey, sentAt: Date.now(), outcome: 'pending' };
-    mutation.mutate(latest.current);
-  }
-
-  function send(...[given]: InputThen<Name>): void {
-    const input = (given ?? {}) as Input<Name>;
-    const last = latest.current;
-    const repeated = last && JSON.stringify(last.input) === JSON.stringify(input);
-    // The failed try may have gone through, so its repeat carries the same key.
-    if (repeated && last.outcome === 'failed') return start(last);
-    if (repeated && (last.outcome === 'pending' || Date.now() - last.sentAt < DOUBLE_TAP_MS))
-      return;
-    start({ input, idempotencyKey: randomId() });
-  }
-
-  const { isPending: pending, data, error, reset } = mutation;
-  return { send, pending, disabled: pending || !online, data, error, reset };
-}
+export const useWrite = createUseWrite<Routes>({ callRoute, refreshReads, failureText, toast });

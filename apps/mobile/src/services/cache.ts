@@ -1,8 +1,9 @@
 import type { RouteName } from '@group-savings/core';
 import { DAY_MS } from '@group-savings/core';
+import { PAGED, refreshReadsOf } from '@group-savings/core/client';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { InfiniteData, QueryFilters, QueryKey } from '@tanstack/react-query';
+import type { InfiniteData } from '@tanstack/react-query';
 import { QueryClient } from '@tanstack/react-query';
 import type {
   PersistedClient,
@@ -17,8 +18,6 @@ import { onSignOut } from '@/stores/session';
 const STORED_READS = 60;
 const STORED_PAGES = 2;
 
-const PAGED = 'paged';
-
 export const queryClient = new QueryClient({
   defaultOptions: {
     // A read that could not reach the server runs again when the connection is back.
@@ -28,22 +27,9 @@ export const queryClient = new QueryClient({
   },
 });
 
-export function readKey(name: RouteName, input: object = {}): QueryKey {
-  return [name, input];
-}
-
-export function pagedKey(name: RouteName, input?: object): QueryKey {
-  return [...readKey(name, input), PAGED];
-}
-
 /** Fetches the named reads again, or all of them. */
-export async function refreshReads(names?: readonly RouteName[]): Promise<void> {
-  const filters: QueryFilters = {
-    predicate: ({ queryKey }) => names?.includes(queryKey[0] as RouteName) ?? true,
-  };
-  // An answer already on its way may be older than the change.
-  await queryClient.cancelQueries(filters);
-  await queryClient.invalidateQueries(filters);
+export function refreshReads(names?: readonly RouteName[]): Promise<void> {
+  return refreshReadsOf(queryClient, names);
 }
 
 function firstPages({ pages, pageParams }: InfiniteData<unknown>): InfiniteData<unknown> {

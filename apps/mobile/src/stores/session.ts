@@ -19,6 +19,8 @@ export const useSession = create<Session>(() => ({
   returnTo: null,
 }));
 
+export const currentTokens = (): Tokens | null => useSession.getState().tokens;
+
 export const useSignedIn = (): boolean => useSession((session) => session.tokens !== null);
 
 const signOutTasks = new Set<() => unknown>();

@@ -11,10 +11,12 @@ import { endSession, keepTokens } from '@/stores/session';
 import { answerWith } from './server';
 
 export * from './server';
+export * from './sockets';
 
 export const tokens = { accessToken: 'access-1', refreshToken: 'refresh-1' };
 
-beforeEach(() => jest.useFakeTimers());
+// Time carries on from the last test, since the stored cache waits for its next turn to be written.
+beforeEach(() => jest.useFakeTimers({ now: Date.now() }));
 
 afterEach(async () => {
   cleanup();
@@ -30,7 +32,7 @@ export async function renderScreen(
   { answers = {}, params = {}, language = 'en', signedIn = true } = {}
 ) {
   const server = answerWith(answers);
-  usePreferences.setState({ ...usePreferences.getInitialState(), language });
+  usePreferences.setState({ ...usePreferences.getInitialState(), language, onboarded: signedIn });
   if (signedIn) await keepTokens(tokens);
 
   const visited = jest.fn();

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Pressable } from 'react-native';
+import { Pressable } from 'react-native';
 
 import type { Choice } from '../Chips';
 import { Chips } from '../Chips';
@@ -33,10 +33,7 @@ export function SelectField<Typed extends FieldValues, Parsed>({
       <Pressable
         role="button"
         aria-label={`${label}: ${shown}`}
-        onPress={() => {
-          Keyboard.dismiss();
-          setOpen(true);
-        }}
+        onPress={() => setOpen(true)}
         className={`min-h-14 flex-row items-center gap-2 rounded-[12px] bg-card px-4 py-2 active:opacity-70 ${error ? 'border-2 border-late' : 'border border-outline'}`}>
         <Text tone={chosen ? 'ink' : 'subtle'} className="flex-1">
           {shown}

@@ -5,7 +5,7 @@ import { serverAddress } from '@/services/address';
 import { call } from '@/services/api';
 import { queryClient } from '@/services/cache';
 import { usePreferences } from '@/stores/preferences';
-import { beginSession, endSession, useSession } from '@/stores/session';
+import { beginSession, currentTokens, endSession } from '@/stores/session';
 
 export async function enter(signedIn: SignedIn): Promise<void> {
   // Tokens can vanish without a sign-out, as when a phone is restored from a backup.
@@ -16,7 +16,7 @@ export async function enter(signedIn: SignedIn): Promise<void> {
 
 /** Works offline too: the only copy of the token is then destroyed, though not revoked. */
 export async function signOut(): Promise<void> {
-  const refreshToken = useSession.getState().tokens?.refreshToken ?? '';
+  const refreshToken = currentTokens()?.refreshToken ?? '';
   await Promise.allSettled([call('signOut', { body: { refreshToken } }), endSession()]);
 }
 

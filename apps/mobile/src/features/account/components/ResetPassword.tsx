@@ -66,7 +66,7 @@ export function ResetPassword(): ReactNode {
       footer={<Button label={t('account.reset.send')} write={start} onPress={submit} />}>
       <Text tone="subtle">{t('account.reset.intro')}</Text>
       <FormProvider {...form}>
-        <ContactField />
+        <ContactField next="name" />
         <PersonFields />
         <BankAccountFields />
       </FormProvider>

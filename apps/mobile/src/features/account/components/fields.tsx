@@ -12,15 +12,19 @@ import { CalendarButton } from './CalendarButton';
 
 // Several forms share these fields, so each finds its form through a FormProvider.
 
-export function ContactField(): ReactNode {
+/** `next` is the field that the keyboard's return key moves on to. */
+export function ContactField({ next = 'password' }: { next?: string }): ReactNode {
   const { t } = useTranslation();
-  const { control } = useFormContext();
+  const { control, setFocus } = useFormContext();
   return (
     <TextField
       control={control}
       name="contact"
       label={t('account.fields.contact')}
       inputMode="email"
+      enterKeyHint="next"
+      submitBehavior="submit"
+      onSubmitEditing={() => setFocus(next)}
       autoComplete="username"
       autoCapitalize="none"
       autoCorrect={false}

@@ -11,19 +11,23 @@ import { i18n } from '@/locales';
 import { persistOptions, queryClient } from '@/services/cache';
 import { watchConnection } from '@/services/connection';
 import { usePreferences } from '@/stores/preferences';
-import { resumeSession } from '@/stores/session';
+import { endSession, resumeSession } from '@/stores/session';
 import { Themed } from '@/theme/Themed';
 
 import { BrowserPage } from './BrowserPage';
+
+async function restore(): Promise<void> {
+  await usePreferences.persist.rehydrate();
+  // An iPhone's keychain outlives the app, and a fresh install must start signed out.
+  await (usePreferences.getState().onboarded ? resumeSession() : endSession());
+}
 
 /** Reads what the device has stored, then draws the routes inside every provider. */
 export function AppFrame(): ReactNode {
   const [ready, setReady] = useState(false);
 
   useEffect(() => {
-    void Promise.allSettled([resumeSession(), usePreferences.persist.rehydrate()]).then(() =>
-      setReady(true)
-    );
+    void Promise.allSettled([restore()]).then(() => setReady(true));
     return watchConnection();
   }, []);
 

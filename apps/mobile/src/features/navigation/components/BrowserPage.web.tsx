@@ -2,12 +2,12 @@ import { useEffect } from 'react';
 
 import { useLanguage, useScheme } from '@/hooks';
 import { usePreferences } from '@/stores/preferences';
-import { endSession, resumeSession, storedTokens, useSession } from '@/stores/session';
+import { currentTokens, endSession, resumeSession, storedTokens } from '@/stores/session';
 
 async function followOtherTabs(): Promise<void> {
   await usePreferences.persist.rehydrate();
   const stored = await storedTokens();
-  if (stored?.accessToken === useSession.getState().tokens?.accessToken) return;
+  if (stored?.accessToken === currentTokens()?.accessToken) return;
   await (stored ? resumeSession() : endSession());
 }
 

@@ -1,19 +1,26 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { usePreventRemoveContext } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, Text, View } from 'react-native';
 
-import { Icon } from '@/components';
+import { goBack, Icon } from '@/components';
 
 import type { Tab } from '../tabs';
 import { TABS } from '../tabs';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
+  const { preventedRoutes } = usePreventRemoveContext();
 
-  /** A tab opens on its first screen, even when a link began its stack with another. */
-  const open = ({ folder, first }: Tab): void => {
-    const bottom = state.routes.find((route) => route.name === folder)?.state?.routes[0];
+  /** A tab opens on its first screen, unless that would throw away something typed there. */
+  const open = ({ folder, first }: Tab, selected: boolean): void => {
+    const route = state.routes.find(({ name }) => name === folder);
+    if (route && preventedRoutes[route.key]?.preventRemove)
+      return selected ? goBack() : navigation.navigate(folder);
+
+    // A link may have begun the stack with another screen.
+    const bottom = route?.state?.routes[0];
     const routes = [bottom?.name === first ? bottom : { name: first }];
     navigation.navigate(folder, { state: { routes } });
   };
@@ -32,7 +39,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             role="tab"
             aria-label={label}
             aria-selected={selected}
-            onPress={() => open(tab)}
+            onPress={() => open(tab, selected)}
             className="max-w-32 flex-1 items-center gap-0.5 py-2 active:opacity-60">
             <View
               className={`rounded-[14px] px-4 py-0.5 ${selected ? 'bg-brand-soft' : 'bg-card'}`}>

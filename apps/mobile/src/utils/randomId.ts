@@ -1,6 +1,0 @@
-/** A UUID that tells one account's requests apart. It is no secret: Hermes has no `crypto`. */
-export function randomId(): string {
-  return 'xxxxxxxx-xxxx-4xxx-8xxx-xxxxxxxxxxxx'.replace(/x/g, () =>
-    Math.floor(Math.random() * 16).toString(16)
-  );
-}
