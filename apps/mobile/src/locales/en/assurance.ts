@@ -4,7 +4,8 @@ export const assurance = {
   promiseBody:
     'The assurance fund stands behind every stage, so payouts go ahead in full and on time.',
   howTitle: 'How it works',
-  steps: {
+  lateTitle: 'If you are the one who is late',
+  points: {
     fee: {
       title: 'Everyone pays one fee',
       body: 'It is {{feeRate}} of the payout, paid once with the first deposit. On {{payout}} that is {{fee}}. It goes to the fund.',
@@ -17,9 +18,6 @@ export const assurance = {
       title: 'The late member repays the fund',
       body: 'They owe what they missed, plus late interest. The other members are never asked for it.',
     },
-  },
-  lateTitle: 'If you are the one who is late',
-  late: {
     interest: {
       title: 'Late interest is {{lateRate}} a day',
       body: 'On {{deposit}} that is {{interest}} for each midnight after the due time. None is charged on the fee or on interest.',
@@ -57,8 +55,7 @@ export const assurance = {
       'It will be confirmed on {{day}}. Until then, payouts stay held and you cannot take a new position.',
     held: 'Held payouts',
     atOnce: 'Repay at once',
-    from: { held_payout: 'From my held payout', wallet: 'From my wallet' },
-    has: '{{amount}} available',
+    from: { held_payout: 'Repay from my held payout', wallet: 'Repay from my wallet' },
     owed: 'Arrears today',
     source: { held_payout: 'Held payout', wallet: 'Wallet balance' },
     effect: {

@@ -10,6 +10,7 @@ export const inbox = {
     action: 'Open phone settings',
   },
   channel: 'Deposit reminders',
+  inBrowser: 'In a browser, reminders appear only in the inbox',
   kinds: {
     deposit_due: { title: 'Deposit due on {{day}}', body: 'Send {{amount}} by 23:30 that day.' },
     deposit_overdue: {

@@ -3,10 +3,10 @@ export const wallet = {
   balance: 'Wallet balance',
   available: 'Available to withdraw',
   keptBack: 'Kept back for arrears',
-  amount: { label: 'Amount', all: 'All {{amount}}' },
+  amount: { label: 'Amount', all: 'All {{amount}}', tooMuch: 'Enter {{amount}} or less.' },
   withdraw: {
     title: 'Withdraw',
-    to: 'To your account',
+    to: 'To',
     change: 'Change bank account',
     waiting: '{{amount}} is waiting for the bank',
   },
@@ -22,9 +22,8 @@ export const wallet = {
     },
   },
   points: {
-    title: 'Daily points',
-    today: 'Today',
-    total: 'So far',
+    today: 'Points today',
+    total: 'Earned so far',
     tonight: 'Keep this balance until midnight to earn {{points}}.',
     rule: 'A balance of {{minimum}} or more earns {{rate}} in points every midnight.',
   },
@@ -37,7 +36,7 @@ export const wallet = {
     refundable: 'Available to refund',
     send: 'Refund',
   },
-  lists: { label: 'Show', history: 'History', withdrawals: 'Withdrawals' },
+  lists: { label: 'Show', entries: 'History', withdrawals: 'Withdrawals' },
   entries: {
     payout: 'Payout',
     withdraw: 'Withdrawal',
@@ -51,7 +50,7 @@ export const wallet = {
   withdrawals: {
     wallet: 'Withdrawal',
     prepaid: 'Prepaid credit refund',
-    status: { pending: 'Waiting for the bank', paid: 'Sent', returned: 'Returned' },
+    status: { pending: 'Waiting', paid: 'Sent', returned: 'Returned' },
     empty: 'No withdrawals yet',
     emptyBody: 'Money that you send to your bank account is listed here.',
   },

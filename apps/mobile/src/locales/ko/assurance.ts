@@ -5,7 +5,8 @@ export const assurance: typeof english = {
   promise: '누가 납입을 놓쳐도 내 목돈은 그대로예요',
   promiseBody: '모든 스테이지 뒤에 보증 기금이 있어서, 목돈은 정해진 날에 전액 지급돼요.',
   howTitle: '이렇게 지켜요',
-  steps: {
+  lateTitle: '내가 늦었다면',
+  points: {
     fee: {
       title: '모두가 보증료를 한 번 내요',
       body: '목돈의 {{feeRate}}를 첫 납입 때 함께 내요. 목돈이 {{payout}}이면 {{fee}}이고, 기금에 쌓여요.',
@@ -18,9 +19,6 @@ export const assurance: typeof english = {
       title: '늦은 사람이 기금에 갚아요',
       body: '못 낸 금액에 연체 이자를 더해 갚아요. 다른 멤버가 나눠 내는 일은 없어요.',
     },
-  },
-  lateTitle: '내가 늦었다면',
-  late: {
     interest: {
       title: '연체 이자는 하루 {{lateRate}}예요',
       body: '{{deposit}}이면 기한 뒤 자정마다 {{interest}}씩 붙어요. 보증료와 이자에는 붙지 않아요.',
@@ -58,7 +56,6 @@ export const assurance: typeof english = {
     held: '보류된 목돈',
     atOnce: '바로 갚기',
     from: { held_payout: '보류된 목돈으로 갚기', wallet: '지갑에서 갚기' },
-    has: '{{amount}} 사용 가능',
     owed: '오늘 기준 미납금',
     source: { held_payout: '보류된 목돈', wallet: '지갑 잔액' },
     effect: {

@@ -12,6 +12,7 @@ export const inbox: typeof english = {
     action: '휴대폰 설정 열기',
   },
   channel: '납입 알림',
+  inBrowser: '브라우저에서는 알림함에서만 볼 수 있어요',
   kinds: {
     deposit_due: {
       title: '{{day}}은 납입일이에요',

@@ -5,7 +5,7 @@ export const wallet: typeof english = {
   balance: '지갑 잔액',
   available: '출금 가능 금액',
   keptBack: '미납금으로 묶인 금액',
-  amount: { label: '금액', all: '전액 {{amount}}' },
+  amount: { label: '금액', all: '전액 {{amount}}', tooMuch: '{{amount}}까지 입력할 수 있어요.' },
   withdraw: {
     title: '출금하기',
     to: '받는 계좌',
@@ -24,9 +24,8 @@ export const wallet: typeof english = {
     },
   },
   points: {
-    title: '매일 쌓이는 포인트',
-    today: '오늘',
-    total: '지금까지',
+    today: '오늘 적립',
+    total: '누적 적립',
     tonight: '자정까지 그대로 두면 {{points}}가 쌓여요.',
     rule: '잔액이 {{minimum}} 이상이면 매일 자정에 {{rate}}가 포인트로 쌓여요.',
   },
@@ -38,7 +37,7 @@ export const wallet: typeof english = {
     refundable: '환불 가능 금액',
     send: '돌려받기',
   },
-  lists: { label: '보기', history: '입출금 내역', withdrawals: '출금 현황' },
+  lists: { label: '보기', entries: '입출금 내역', withdrawals: '출금 현황' },
   entries: {
     payout: '목돈',
     withdraw: '출금',

@@ -18,6 +18,7 @@ import {
 import { ArrearsNote } from '@/features/assurance/components/ArrearsNote';
 import { NoticeRow } from '@/features/inbox/components/NoticeRow';
 import { CheckIn } from '@/features/points/components/CheckIn';
+import { DealsStrip } from '@/features/shop/components/DealsStrip';
 import { useRead } from '@/hooks';
 
 import { NextDeposit } from './NextDeposit';
@@ -59,6 +60,7 @@ function Overview({ home }: { home: HomeView }): ReactNode {
       <CheckIn checkedIn={home.checkedIn} />
       <Shortcuts />
       {home.stages.length > 0 && <StageStrip stages={home.stages} />}
+      <DealsStrip deals={home.deals} />
       {home.latestNotices.length > 0 && (
         <Section
           title={t('home.activity')}

@@ -2,11 +2,11 @@ import { LANGUAGES } from '@group-savings/core';
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Switch } from 'react-native-paper';
 
 import type { IconName } from '@/components';
 import { Card, Chips, ListRow } from '@/components';
 import { LANGUAGE_NAMES } from '@/features/account/hooks/useLanguageAction';
+import { ReminderSetting } from '@/features/inbox/components/ReminderSetting';
 import { THEME_CHOICES, usePreferences } from '@/stores/preferences';
 
 function ChoiceRow<Value>({
@@ -28,20 +28,7 @@ export function AppSettings(): ReactNode {
   const chosen = usePreferences();
   return (
     <Card flush>
-      <ListRow
-        icon="bell-outline"
-        title={t('account.settings.reminders')}
-        subtitle={t(
-          chosen.reminders ? 'account.settings.remindersOn' : 'account.settings.remindersOff'
-        )}
-        right={
-          <Switch
-            aria-label={t('account.settings.reminders')}
-            value={chosen.reminders}
-            onValueChange={(reminders) => void usePreferences.setState({ reminders })}
-          />
-        }
-      />
+      <ReminderSetting />
       <ChoiceRow
         icon="translate"
         label={t('account.settings.language')}

@@ -1,0 +1,1 @@
+export { ArrearsOverview as default } from '@/features/assurance/components/ArrearsOverview';

@@ -1,0 +1,1 @@
+export { AssuranceGuide as default } from '@/features/assurance/components/AssuranceGuide';

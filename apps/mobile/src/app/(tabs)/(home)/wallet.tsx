@@ -1,0 +1,1 @@
+export { WalletOverview as default } from '@/features/wallet/components/WalletOverview';

@@ -1,0 +1,1 @@
+export { MyStages as default } from '@/features/deposits/components/MyStages';

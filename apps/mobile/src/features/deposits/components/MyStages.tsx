@@ -1,0 +1,116 @@
+import type { Deposit, OwnStage } from '@group-savings/core';
+import { isForming, wonText } from '@group-savings/core';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  AmountBadge,
+  Card,
+  Divider,
+  EmptyState,
+  Fact,
+  Icon,
+  Initials,
+  PagedList,
+  Screen,
+  Section,
+  Text,
+} from '@/components';
+import { useDates, usePaged, useRead } from '@/hooks';
+
+import { depositsToPay, isOwedLate, totalOf } from '../figures';
+
+const isPast = ({ status }: OwnStage): boolean => status === 'completed' || status === 'cancelled';
+
+function StageCard({ stage, schedule }: { stage: OwnStage; schedule: Deposit[] }): ReactNode {
+  const { t } = useTranslation();
+  const dates = useDates();
+  const { id, name, months, status, myPosition: mine } = stage;
+  const owed = depositsToPay(schedule);
+  const [next] = owed;
+  const holds = mine !== null && status !== 'cancelled';
+  const role = mine
+    ? t('myStage.position', { position: mine.index, months })
+    : t('myStage.list.created');
+
+  return (
+    <Card onPress={() => router.push(`/stages/${id}${holds ? '/mine' : ''}`)}>
+      <View className="flex-row items-center gap-3">
+        <Initials name={name} />
+        <View className="flex-1">
+          <Text bold>{name}</Text>
+          <Text variant="label" tone="subtle">
+            {t(`myStage.stageStatus.${status}`)} · {role}
+          </Text>
+        </View>
+        <Icon name="chevron-right" />
+      </View>
+      {holds && (
+        <>
+          <Divider />
+          {isForming(status) && (
+            <Fact label={t('myStage.list.monthly')} value={wonText(mine.monthlyDeposit)} />
+          )}
+          {next && (
+            <Fact
+              label={t(`myStage.list.${isOwedLate(next) ? 'overdue' : 'dueOn'}`, {
+                day: dates.day(next.dueAt),
+              })}
+              value={
+                <AmountBadge
+                  value={totalOf(owed, 'outstanding')}
+                  tone={isOwedLate(next) ? 'late' : 'owed'}
+                />
+              }
+            />
+          )}
+          <Fact
+            label={t(`myStage.list.payout.${mine.payoutStatus}`, {
+              day: dates.fullDay(mine.payoutDay),
+            })}
+            value={
+              <AmountBadge
+                value={stage.payout}
+                tone={mine.payoutStatus === 'held' ? 'late' : 'gain'}
+              />
+            }
+          />
+        </>
+      )}
+    </Card>
+  );
+}
+
+export function MyStages(): ReactNode {
+  const { t } = useTranslation();
+  const stages = usePaged('listMyStages');
+  const deposits = useRead('listMyDeposits', { query: {} }).data?.items ?? [];
+  const firstPast = stages.items.find(isPast);
+
+  return (
+    <Screen title={t('myStage.list.title')} scroll={false}>
+      <PagedList
+        query={stages}
+        renderItem={(stage) => {
+          const schedule = deposits.filter(({ stageId }) => stageId === stage.id);
+          const card = <StageCard stage={stage} schedule={schedule} />;
+          return stage === firstPast ? (
+            <Section title={t('myStage.list.past')}>{card}</Section>
+          ) : (
+            card
+          );
+        }}
+        empty={
+          <EmptyState
+            icon="account-group-outline"
+            title={t('myStage.list.empty')}
+            body={t('myStage.list.emptyBody')}
+            action={{ label: t('myStage.list.find'), onPress: () => router.navigate('/stages') }}
+          />
+        }
+      />
+    </Screen>
+  );
+}
