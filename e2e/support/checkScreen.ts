@@ -58,7 +58,7 @@ function findClippedText() {
 }
 
 /** axe counts a control without an accessible name as serious or critical. */
-async function findBarriers(page: Page) {
+export async function findBarriers(page: Page) {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
