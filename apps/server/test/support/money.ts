@@ -1,7 +1,11 @@
 import { sum } from '@group-savings/core';
 
+import { BANK_NOTICE_PATH } from '../../src/partners/bank';
+import { sign } from '../../src/platform';
+
 import { koreaTime } from './actors';
 import type { Actor, Scene } from './actors';
+import type { TestServer } from './server';
 import { runningStage } from './stages';
 
 /** `at` is the bank's time for it, in Korea: `2027-03-05 23:40`. */
@@ -18,6 +22,13 @@ export function sendTransfer(
 
 export function reverseTransfer({ operator }: Scene, { transferId }: { transferId: string }) {
   return operator.call('reverseTransfer', { params: { transferId } });
+}
+
+/** Posts to the webhook directly, signed as the bank would unless another secret is given. */
+export function postNotice({ visitor, services }: TestServer, notice: object, secret?: string) {
+  const key = secret ?? services.partner['address'].webhookSecret;
+  const headers = { 'x-partner-signature': sign(key, JSON.stringify(notice)) };
+  return visitor.request('POST', BANK_NOTICE_PATH, notice, headers);
 }
 
 export async function depositsOf(member: Actor, stage?: { id: string }) {
