@@ -7,7 +7,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useEffect } from 'react';
 import { useColorScheme } from 'react-native';
 import type { MD3Theme } from 'react-native-paper';
-import { MD3DarkTheme, MD3LightTheme, ThemeProvider as PaperTheme } from 'react-native-paper';
+import { DefaultTheme as PaperDefaults, ThemeProvider as PaperTheme } from 'react-native-paper';
 
 import { usePreferences } from '@/stores/preferences';
 
@@ -15,11 +15,12 @@ import { PaletteView } from './PaletteView';
 import type { Scheme } from './usePalette';
 import { SchemeContext } from './usePalette';
 
-function libraryThemes(scheme: Scheme, base: MD3Theme): { paper: MD3Theme; navigation: Theme } {
+function libraryThemes(scheme: Scheme): { paper: MD3Theme; navigation: Theme } {
   const palette = palettes[scheme];
+  const dark = scheme === 'dark';
   const shared = { primary: palette.brand, background: palette.page };
   const colors = {
-    ...base.colors,
+    ...PaperDefaults.colors,
     ...shared,
     onPrimary: palette['on-brand'],
     primaryContainer: palette['brand-soft'],
@@ -30,20 +31,19 @@ function libraryThemes(scheme: Scheme, base: MD3Theme): { paper: MD3Theme; navig
     onSurface: palette.ink,
     surfaceVariant: palette.well,
     onSurfaceVariant: palette.subtle,
+    surfaceDisabled: palette.line,
+    onSurfaceDisabled: palette.subtle,
     outline: palette.outline,
     outlineVariant: palette.line,
     error: palette.late,
   };
   return {
-    paper: { ...base, roundness: 12, colors },
-    navigation: { ...DefaultTheme, dark: base.dark, colors: { ...DefaultTheme.colors, ...shared } },
+    paper: { ...PaperDefaults, dark, roundness: 12, colors },
+    navigation: { ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, ...shared } },
   };
 }
 
-const THEMES = {
-  light: libraryThemes('light', MD3LightTheme),
-  dark: libraryThemes('dark', MD3DarkTheme),
-};
+const THEMES = { light: libraryThemes('light'), dark: libraryThemes('dark') };
 
 /** Applies the chosen theme to classes, Paper, navigation and the system's own controls. */
 export function Themed({ children }: PropsWithChildren): ReactNode {
