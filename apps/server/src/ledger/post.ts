@@ -17,40 +17,34 @@ export interface Posting {
   at: Date;
 }
 
-// The subquery hides the array's length from the planner, which then keeps one plan for all sizes.
-const list = (name: string, type: string): SQL =>
-  sql`(select ${sql.placeholder(name)}::${sql.raw(type)}[])`;
+// In a select list, `unnest` streams. In a `from` clause it first copies each array to a table.
+const each = (name: string, type: string): SQL =>
+  sql`unnest(${sql.placeholder(name)}::${sql.raw(type)}[])`;
 
+function sideValues(side: 'from' | 'to'): SQL {
+  return sql`${each(`${side}Owner`, 'uuid')}, ${each(`${side}Kind`, 'text')},
+    balances[${each(`${side}Slot`, 'int')}] - ${each(`${side}Later`, 'bigint')}`;
+}
+
+// `offset 0` has the closing balances gathered once, and not once for each side.
 const write = statement(sql`
-  with changes as (
-    select * from unnest(${list('owners', 'uuid')}, ${list('kinds', 'text')},
-      ${list('changes', 'bigint')}) as change(owner, kind, change)
-  ), owned as (
+  with owned as (
     insert into ledger_accounts as account (owner, kind, balance, changed_at)
-    select owner, kind, change, ${sql.placeholder('latest')}::timestamptz
-    from changes where owner is not null
+    select ${each('owners', 'uuid')}, ${each('kinds', 'text')}, ${each('changes', 'bigint')},
+      ${sql.placeholder('latest')}::timestamptz
     on conflict (owner, kind) do update set balance = account.balance + excluded.balance,
       changed_at = greatest(account.changed_at, excluded.changed_at)
     returning owner, kind, balance
   ), house as (
     insert into ledger_house_changes (kind, change)
-    select kind, change from changes where owner is null
+    select ${each('houseKinds', 'text')}, ${each('houseChanges', 'bigint')}
   )
   insert into ledger_postings (amount, reason, ref_id, occurred_at,
     from_owner, from_kind, from_balance, to_owner, to_kind, to_balance)
-  select amount, reason, ref_id, occurred_at,
-    owners[from_slot], from_kind, balances[from_slot] - from_later,
-    owners[to_slot], to_kind, balances[to_slot] - to_later
-  from (
-    select array_agg(owner) as owners, array_agg(balance) as balances
-    from (select * from owned order by owner, kind collate "C") sorted
-  ) closing, unnest(
-    ${list('amount', 'bigint')}, ${list('reason', 'text')}, ${list('refId', 'text')},
-    ${list('at', 'timestamptz')},
-    ${list('fromKind', 'text')}, ${list('fromSlot', 'int')}, ${list('fromLater', 'bigint')},
-    ${list('toKind', 'text')}, ${list('toSlot', 'int')}, ${list('toLater', 'bigint')}
-  ) as posting(amount, reason, ref_id, occurred_at,
-    from_kind, from_slot, from_later, to_kind, to_slot, to_later)`);
+  select ${each('amount', 'bigint')}, ${each('reason', 'text')}, ${each('refId', 'text')},
+    ${each('at', 'timestamptz')}, ${sideValues('from')}, ${sideValues('to')}
+  from (select array(select balance from owned order by owner, kind collate "C") offset 0)
+    as closing(balances)`);
 
 interface Tally {
   account: LedgerAccount;
@@ -67,6 +61,7 @@ interface Side {
 
 function sideColumns(name: 'from' | 'to', sides: Side[]): Record<string, unknown[]> {
   return {
+    [`${name}Owner`]: sides.map(({ tally }) => tally.account.owner),
     [`${name}Kind`]: sides.map(({ tally }) => tally.account.kind),
     [`${name}Slot`]: sides.map(({ tally }) => tally.slot),
     [`${name}Later`]: sides.map(({ tally, soFar }) => tally.change - soFar),
@@ -76,8 +71,7 @@ function sideColumns(name: 'from' | 'to', sides: Side[]): Record<string, unknown
 function columnsOf(postings: Posting[]): Record<string, unknown> {
   const tallies = new Map<string, Tally>();
   function move(account: LedgerAccount, change: number): Side {
-    // "~" sorts after every id, which puts house accounts last.
-    const key = `${account.owner ?? '~'}${account.kind}`;
+    const key = `${account.owner}${account.kind}`;
     const tally = tallies.get(key) ?? { account, change: 0, slot: null };
     tallies.set(key, tally);
     tally.change += change;
@@ -96,12 +90,16 @@ function columnsOf(postings: Posting[]): Record<string, unknown> {
     latest = Math.max(latest, at.getTime());
   }
   const sorted = [...tallies].sort(([a], [b]) => (a < b ? -1 : 1)).map(([, tally]) => tally);
-  sorted.forEach((tally, index) => (tally.slot = tally.account.owner ? index + 1 : null));
+  const owned = sorted.filter(({ account }) => account.owner);
+  const house = sorted.filter(({ account }) => !account.owner);
+  owned.forEach((tally, index) => (tally.slot = index + 1));
 
   return {
-    owners: sorted.map(({ account }) => account.owner),
-    kinds: sorted.map(({ account }) => account.kind),
-    changes: sorted.map(({ change }) => change),
+    owners: owned.map(({ account }) => account.owner),
+    kinds: owned.map(({ account }) => account.kind),
+    changes: owned.map(({ change }) => change),
+    houseKinds: house.map(({ account }) => account.kind),
+    houseChanges: house.map(({ change }) => change),
     latest: new Date(latest).toISOString(),
     amount: postings.map(({ amount }) => amount),
     reason: postings.map(({ reason }) => reason),
