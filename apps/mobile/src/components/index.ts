@@ -5,6 +5,7 @@ export * from './Card';
 export * from './Chips';
 export * from './Fact';
 export * from './fields/CheckField';
+export * from './fields/Composer';
 export * from './fields/FieldFrame';
 export * from './fields/SelectField';
 export * from './fields/TextField';

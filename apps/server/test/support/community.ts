@@ -1,9 +1,17 @@
+import { createHash } from 'node:crypto';
+
 import sharp from 'sharp';
 
 import type { Client } from './client';
 
 export function canvas(width = 60, height = 40) {
   return sharp({ create: { width, height, channels: 3, background: '#7C3AED' } });
+}
+
+/** The same grain every time, which compresses badly. */
+export function noisyPhoto(width: number, height: number) {
+  const pixels = createHash('shake128', { outputLength: width * height * 3 }).digest();
+  return sharp(pixels, { raw: { width, height, channels: 3 } });
 }
 
 export async function newPicture(member: Client, bytes?: Buffer) {

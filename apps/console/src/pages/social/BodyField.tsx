@@ -1,4 +1,4 @@
-import { linkInput, MAX_POST_PICTURES, POST_EDITOR_FORMATS } from '@group-savings/core';
+import { linkInput, MAX_POST_PICTURES } from '@group-savings/core';
 import { Image } from '@tiptap/extension-image';
 import { EditorContent, useEditor } from '@tiptap/react';
 import type { ChainedCommands } from '@tiptap/react';
@@ -11,8 +11,18 @@ import { Field, hintText, PicturePicker, toast } from '../../kit';
 
 import './social.css';
 
+/** Only the formats that the server keeps. */
 const EXTENSIONS = [
-  StarterKit.configure({ ...POST_EDITOR_FORMATS, heading: { levels: [2] } }),
+  StarterKit.configure({
+    blockquote: false,
+    code: false,
+    codeBlock: false,
+    horizontalRule: false,
+    strike: false,
+    underline: false,
+    link: { openOnClick: false, defaultProtocol: 'https' },
+    heading: { levels: [2] },
+  }),
   Image.extend({ parseHTML: () => [{ tag: 'img[src^="/pictures/"]' }], addInputRules: () => [] }),
 ];
 

@@ -1,3 +1,77 @@
 import type { community as english } from '../en/community';
 
-export const community: typeof english = {};
+export const community: typeof english = {
+  show: '보기',
+  kinds: {
+    user: '이야기',
+    article: '금융 정보',
+    mine: '내 글',
+  },
+  none: '아직 글이 없어요',
+  noneBody: '궁금한 점이나 나만의 저축 방법을 나눠 보세요.',
+  membersOnly: '본인 인증을 하면 글쓰기, 댓글, 좋아요, 신고를 할 수 있어요.',
+  likes: '좋아요 {{total}}',
+  comments: '댓글 {{total}}',
+  picture: '글에 담긴 사진',
+  comment: '댓글 쓰기',
+  commented: '댓글을 남겼어요',
+  noComments: '아직 댓글이 없어요. 첫 댓글을 남겨 보세요.',
+  deleteComment: '댓글 삭제',
+  deleted: '삭제했어요',
+  cannotUndo: '삭제하면 되돌릴 수 없어요.',
+  hidden: '숨겨진 글',
+  hiddenBody: '신고가 쌓였거나 운영자가 숨긴 글이에요. 글쓴이와 운영자만 볼 수 있어요.',
+  reported: '신고한 글',
+  reason: '사유',
+  reasonHint: '감사 기록에 남아요.',
+  gone: {
+    title: '삭제되었거나 숨겨진 글이에요',
+    action: '다른 글 보기',
+  },
+  delete: {
+    action: '글 삭제',
+    body: '사진과 댓글도 함께 삭제되고 되돌릴 수 없어요.',
+  },
+  report: {
+    action: '글 신고',
+    body: '운영자가 확인할게요. {{reports}}명이 신고한 글은 자동으로 숨겨져요.',
+    reason: '사유 (선택)',
+    confirm: '신고하기',
+    done: '신고가 접수됐어요.',
+  },
+  hide: {
+    action: '글 숨기기',
+    confirm: '숨기기',
+    done: '글을 숨겼어요',
+  },
+  restore: {
+    action: '글 복원',
+    confirm: '복원하기',
+    done: '글을 복원했어요',
+  },
+  write: {
+    action: '글쓰기',
+    title: '제목',
+    body: '내용',
+    publish: '올리기',
+    formats: {
+      bold: '굵게',
+      bulletList: '글머리 목록',
+      orderedList: '번호 목록',
+      link: '링크',
+    },
+    address: '웹 주소',
+    addLink: '링크 넣기',
+    addPictures: '사진 넣기',
+    removePicture: '사진 빼기',
+    kept: '사진 {{pictures}}/{{limit}} · 자동으로 임시 저장돼요',
+    uploading: '사진 {{pictures}}/{{limit}} · 올리는 중…',
+    discard: '임시 글 삭제',
+    discardTitle: '쓰던 글을 삭제할까요?',
+    denied: {
+      title: '사진 접근이 꺼져 있어요',
+      body: '글은 그대로 올릴 수 있어요. 사진을 넣으려면 휴대폰 설정에서 Group Savings를 고르고 사진 접근을 허용해 주세요.',
+      action: '설정 열기',
+    },
+  },
+};

@@ -1,3 +1,46 @@
 import type { support as english } from '../en/support';
 
-export const support: typeof english = {};
+export const support: typeof english = {
+  name: '고객센터',
+  greeting: '무엇을 도와드릴까요?',
+  chatHours: '채팅 상담 평일 9~18시 (점심시간 12~13시, 공휴일 제외)',
+  phone: '전화 {{phone}}',
+  noPhone: '전화번호가 아직 등록되지 않았어요',
+  phoneHours: '전화 상담 평일 10~17시 (점심시간 12~13시, 공휴일 제외)',
+  call: '{{phone}} 전화 걸기',
+  closed: {
+    title: '평일 9~18시에 답변해요',
+    body: '메시지를 남겨 주시면 {{day}} {{time}}부터 답변할게요.',
+  },
+  messages: '대화 내용',
+  message: '메시지 쓰기',
+  send: '보내기',
+  sent: '보냄',
+  queued: '전송 대기 중',
+  refused: '보낼 수 없는 메시지예요',
+  earlier: '이전 메시지 보기',
+  replied: '1:1 채팅에 답변이 도착했어요.',
+  desk: {
+    title: '회원 문의',
+    waiting: '답변 대기',
+    answered: '답변 완료',
+    none: '답변할 문의가 없어요',
+    noneBody: '새 메시지가 오면 바로 여기에 보여요.',
+    reply: '답변 쓰기',
+  },
+  faq: {
+    search: '질문 검색',
+    topic: '주제',
+    topics: {
+      stages: '스테이지',
+      deposits: '납입',
+      wallet: '지갑',
+      points: '포인트',
+      shop: '쇼핑',
+      account: '계정',
+    },
+    none: '찾는 답변이 없어요',
+    noneBody: '다른 검색어나 주제로 찾아보거나 채팅으로 물어보세요.',
+    ask: '1:1 채팅으로 물어보기',
+  },
+};

@@ -12,17 +12,6 @@ export const MAX_POST_PICTURES = 10;
 export const MAX_COMMENT_LENGTH = 500;
 export const REPORTS_THAT_HIDE = 5;
 
-/** Options for Tiptap's starter kit that hold an editor to what the server keeps. */
-export const POST_EDITOR_FORMATS = {
-  blockquote: false,
-  code: false,
-  codeBlock: false,
-  horizontalRule: false,
-  strike: false,
-  underline: false,
-  link: { openOnClick: false, defaultProtocol: 'https' },
-} as const;
-
 export const postInput = z.object({
   title: requiredText(MAX_TITLE_LENGTH).overwrite((title) => title.replace(/\s+/g, ' ')),
   bodyHtml: requiredText(MAX_POST_HTML_LENGTH),

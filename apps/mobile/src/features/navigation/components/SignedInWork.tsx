@@ -1,6 +1,7 @@
 import { useMidnightRefresh } from '@/features/home/hooks/useMidnightRefresh';
 import { useReminders } from '@/features/inbox/hooks/useReminders';
 import { useShareRewards } from '@/features/points/hooks/useShareRewards';
+import { useChatDelivery } from '@/features/support/hooks/useChatDelivery';
 
 import { useLiveReads } from '../hooks/useLiveReads';
 
@@ -10,5 +11,6 @@ export function SignedInWork(): null {
   useMidnightRefresh();
   useReminders();
   useShareRewards();
+  useChatDelivery();
   return null;
 }

@@ -1,0 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { PostPage } from '@/features/community/components/PostPage';
+
+export default function PostRoute(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <PostPage key={id} id={id} />;
+}

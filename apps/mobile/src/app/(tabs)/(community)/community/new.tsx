@@ -1,0 +1,1 @@
+export { WritePost as default } from '@/features/community/components/WritePost';
