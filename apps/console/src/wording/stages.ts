@@ -1,1 +1,67 @@
-export const stages = {};
+export const stages = {
+  status: {
+    pending_review: { en: 'Under review', ko: '심사 대기' },
+    recruiting: { en: 'Recruiting', ko: '모집 중' },
+    running: { en: 'Running', ko: '진행 중' },
+    completed: { en: 'Completed', ko: '완료' },
+    cancelled: { en: 'Cancelled', ko: '취소됨' },
+  },
+  cause: {
+    unfilled: { en: 'Not filled in time', ko: '기한 내 모집 미달' },
+    rejected: { en: 'Rejected: {{reason}}', ko: '반려: {{reason}}' },
+    withdrawn: { en: 'Withdrawn by its creator', ko: '개설자가 철회' },
+  },
+  audience: {
+    quick: { en: 'Quick', ko: '빠른 목돈' },
+    plan: { en: 'Plan', ko: '계획 저축' },
+    returns: { en: 'Returns', ko: '이자 수익' },
+  },
+  none: { en: 'No stage has this status.', ko: '이 상태의 스테이지가 없어요.' },
+  creator: { en: 'Creator', ko: '개설자' },
+  payout: { en: 'Payout', ko: '목돈' },
+  terms: { en: 'Terms', ko: '조건' },
+  monthsAndRate: { en: '{{months}} months at {{rate}}', ko: '{{months}}개월 · 연 {{rate}}' },
+  taken: { en: 'Taken', ko: '참여' },
+  lastDay: { en: 'Last day to join', ko: '모집 마지막 날' },
+  firstDue: { en: 'First due day', ko: '첫 납입일' },
+  fee: { en: 'Assurance fee of each position', ko: '순번당 보증료' },
+  firstPays: { en: 'True yearly rate of position 1', ko: '1번 순번의 실질 연이율' },
+  overCap: { en: 'Over 20%', ko: '연 20% 초과' },
+  overCapNote: {
+    en: 'With the fee, position 1 pays {{rate}} a year. Korea caps loan interest at 20%.',
+    ko: '보증료를 포함하면 1번 순번이 연 {{rate}}를 내요. 법정 최고 금리는 연 20%예요.',
+  },
+  table: {
+    position: { en: 'Position', ko: '순번' },
+    deposit: { en: 'Monthly deposit', ko: '월 납입금' },
+    total: { en: 'Total paid', ko: '총 납입금' },
+    net: { en: 'Net result', ko: '최종 손익' },
+    payoutDay: { en: 'Payout day', ko: '지급일' },
+    audience: { en: 'Audience', ko: '유형' },
+  },
+  approve: { en: 'Approve', ko: '승인' },
+  approveNote: {
+    en: 'Members can find and join it at once.',
+    ko: '바로 목록에 올라가고 회원이 참여할 수 있어요.',
+  },
+  reject: { en: 'Reject', ko: '반려' },
+  rejectHint: { en: 'The creator reads this in the app.', ko: '개설자가 앱에서 이 사유를 읽어요.' },
+  fill: { en: 'Fill with demo members', ko: '데모 회원으로 채우기' },
+  fillNote: {
+    en: 'Demo members take every free position, and the stage starts.',
+    ko: '데모 회원이 남은 순번을 모두 채우고 스테이지가 시작돼요.',
+  },
+  exposure: {
+    title: { en: 'Exposure limit', ko: '노출 한도' },
+    hint: {
+      en: 'How far one member’s payouts may run ahead of their deposits, over all positions. It applies to positions taken from now on.',
+      ko: '한 회원이 모든 순번에서 낸 돈보다 먼저 받을 수 있는 금액이에요. 앞으로 참여하는 순번부터 적용돼요.',
+    },
+    none: {
+      en: 'Not set. Only the limit of three positions applies.',
+      ko: '설정하지 않았어요. 순번 3개 제한만 적용돼요.',
+    },
+    change: { en: 'Change the limit', ko: '한도 변경' },
+    blank: { en: 'Leave it blank to lift the limit.', ko: '비워 두면 한도를 없애요.' },
+  },
+};

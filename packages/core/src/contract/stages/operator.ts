@@ -66,6 +66,7 @@ export const stageOperatorRoutes = {
     summary: 'Give every free position to a demo member, which starts the stage',
     access: 'operator',
     params: idParams,
+    body: z.object({ reason: operatorReason.optional() }),
     response: stageShape,
   },
 } as const satisfies RouteTable;

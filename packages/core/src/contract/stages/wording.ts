@@ -59,6 +59,10 @@ export const stageHints = {
     en: 'Enter ₩100,000 to ₩10,000,000, in steps of ₩10,000.',
     ko: '10만 원부터 1,000만 원까지 1만 원 단위로 입력해 주세요.',
   },
+  payout_range: {
+    en: 'This is below the lowest payout that you asked for.',
+    ko: '최소 목돈보다 작은 금액이에요.',
+  },
   stage_rate: {
     en: 'Give the rate as a fraction from 0 to 0.15, in steps of 0.0001. 6% is 0.06.',
     ko: '이율은 0~0.15 사이에서 0.0001 단위로 입력해 주세요. 6%는 0.06이에요.',

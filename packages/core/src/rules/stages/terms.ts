@@ -1,5 +1,6 @@
 import type { Day } from '../calendar';
-import { groupDigits } from '../money';
+import { LATE_INTEREST_BP } from '../deposits';
+import { BASIS_POINTS, groupDigits } from '../money';
 
 import { dueOnFor } from './dates';
 import type { StageDates } from './dates';
@@ -37,7 +38,7 @@ export function positionTerms(
     payout: stage.payout,
     payoutDay: position.payoutDay,
     netResult: position.netResult,
-    dailyLateRate: 0.0005,
+    dailyLateRate: LATE_INTEREST_BP / BASIS_POINTS,
   };
 }
 

@@ -1,0 +1,1 @@
+export { NewStageForm as default } from '@/features/stages/components/NewStageForm';
