@@ -15,6 +15,9 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('@expo/vector-icons/MaterialCommunityIcons', () => 'Glyph');
 jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
+jest.mock('expo-notifications/build/NotificationChannelManager', () => ({
+  setNotificationChannelAsync: async () => null,
+}));
 
 jest.mock('expo-secure-store', () => {
   const secrets = new Map();

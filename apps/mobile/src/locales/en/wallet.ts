@@ -7,6 +7,7 @@ export const wallet = {
   withdraw: {
     title: 'Withdraw',
     to: 'To',
+    send: 'Send to my bank',
     change: 'Change bank account',
     waiting: '{{amount}} is waiting for the bank',
   },
@@ -34,7 +35,6 @@ export const wallet = {
       '{{amount}} can be refunded once its transfer is confirmed, one business day after it was made.',
     refund: 'Refund to my bank',
     refundable: 'Available to refund',
-    send: 'Refund',
   },
   lists: { label: 'Show', entries: 'History', withdrawals: 'Withdrawals' },
   entries: {

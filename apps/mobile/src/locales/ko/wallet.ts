@@ -9,6 +9,7 @@ export const wallet: typeof english = {
   withdraw: {
     title: '출금하기',
     to: '받는 계좌',
+    send: '내 계좌로 보내기',
     change: '계좌 바꾸기',
     waiting: '{{amount}}을 은행에서 처리 중이에요',
   },
@@ -35,7 +36,6 @@ export const wallet: typeof english = {
     unconfirmed: '{{amount}}은 다음 영업일에 입금이 확인된 뒤 돌려받을 수 있어요.',
     refund: '내 계좌로 돌려받기',
     refundable: '환불 가능 금액',
-    send: '돌려받기',
   },
   lists: { label: '보기', entries: '입출금 내역', withdrawals: '출금 현황' },
   entries: {

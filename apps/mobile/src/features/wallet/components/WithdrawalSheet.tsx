@@ -18,13 +18,11 @@ const SOURCES = {
     route: 'withdraw',
     title: 'wallet.withdraw.title',
     limit: 'wallet.available',
-    send: 'wallet.withdraw.title',
   },
   prepaid: {
     route: 'refundPrepaidCredit',
     title: 'wallet.credit.refund',
     limit: 'wallet.credit.refundable',
-    send: 'wallet.credit.send',
   },
 } as const;
 
@@ -73,7 +71,7 @@ interface Props {
 export function WithdrawalSheet({ source, available, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const accountText = useAccountText();
-  const { route, title, limit, send } = SOURCES[source];
+  const { route, title, limit } = SOURCES[source];
   const account = useMe().data?.bankAccount;
   const withdrawal = useWrite(route, { onError: isRefusal });
 
@@ -89,7 +87,7 @@ export function WithdrawalSheet({ source, available, onClose }: Props): ReactNod
           </Card>
           <AmountForm
             most={available}
-            sendLabel={t(send)}
+            sendLabel={t('wallet.withdraw.send')}
             write={withdrawal}
             onSend={(amount) => withdrawal.send({ body: { amount } })}
           />
