@@ -23,6 +23,7 @@ export * from './Screen';
 export * from './SearchPill';
 export * from './Section';
 export * from './Sheet';
+export * from './ShortcutRow';
 export * from './States';
 export * from './Text';
 export * from './ToastHost';

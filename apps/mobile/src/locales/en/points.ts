@@ -53,6 +53,7 @@ export const points = {
     join: 'Join',
     joinNamed: 'Join {{title}}',
     joined: 'Joined',
+    until: 'Until {{day}}',
     opens: 'Opens on {{day}}',
   },
   boxes: {

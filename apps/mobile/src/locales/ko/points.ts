@@ -55,6 +55,7 @@ export const points: typeof english = {
     join: '참여하기',
     joinNamed: '{{title}} 참여하기',
     joined: '참여 완료',
+    until: '{{day}}까지',
     opens: '{{day}} 시작',
   },
   boxes: {

@@ -87,7 +87,8 @@ export function AttendanceCalendar(): ReactNode {
 
   return (
     <Card>
-      <View className="-m-2 mb-0 flex-row items-center">
+      <CheckIn checkedIn={current.data?.dates.includes(today) ?? false} />
+      <View className="-mx-2 flex-row items-center">
         <IconButton
           icon="chevron-left"
           label={t('points.attendance.earlier')}
@@ -106,7 +107,6 @@ export function AttendanceCalendar(): ReactNode {
       <Loaded query={shown}>
         {(read) => <MonthGrid month={month} today={today} attended={read.dates} />}
       </Loaded>
-      <CheckIn checkedIn={current.data?.dates.includes(today) ?? false} />
     </Card>
   );
 }

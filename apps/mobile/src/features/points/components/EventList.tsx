@@ -59,7 +59,7 @@ export function EventList(): ReactNode {
           <Card flush>
             <ListRow
               title={event.title}
-              subtitle={`${dates.day(event.startsAt)} – ${dates.fullDay(event.endsAt)}`}
+              subtitle={t('points.events.until', { day: dates.fullDay(event.endsAt) })}
               right={<AmountBadge signed points value={event.points} />}
             />
             <View className="gap-3 px-4 pb-4">

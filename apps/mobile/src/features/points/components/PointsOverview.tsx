@@ -1,8 +1,6 @@
 import type { PointEntry, PointType } from '@group-savings/core';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { IconName } from '@/components';
 import {
@@ -10,12 +8,12 @@ import {
   AmountBadge,
   amountText,
   Card,
-  Chip,
   EmptyState,
   ListRow,
   Loaded,
   PagedList,
   Screen,
+  ShortcutRow,
   Text,
 } from '@/components';
 import { useDates, useMe, usePaged } from '@/hooks';
@@ -64,23 +62,6 @@ function BalanceCard(): ReactNode {
       <Text variant="label" tone="subtle">
         {t('points.worth')}
       </Text>
-      <View className="flex-row flex-wrap gap-2 pt-1">
-        <Chip
-          icon="ticket-outline"
-          label={t('points.vouchers.title')}
-          onPress={() => router.push('/vouchers')}
-        />
-        <Chip
-          icon="gift-outline"
-          label={t('points.boxes.title')}
-          onPress={() => router.push('/boxes')}
-        />
-        <Chip
-          icon="party-popper"
-          label={t('points.events.title')}
-          onPress={() => router.push('/events')}
-        />
-      </View>
     </Card>
   );
 }
@@ -95,6 +76,13 @@ export function PointsOverview(): ReactNode {
         header={
           <>
             <BalanceCard />
+            <ShortcutRow
+              shortcuts={[
+                { label: t('points.vouchers.title'), icon: ICONS.voucher, path: '/vouchers' },
+                { label: t('points.boxes.title'), icon: ICONS.box, path: '/boxes' },
+                { label: t('points.events.title'), icon: ICONS.event, path: '/events' },
+              ]}
+            />
             <AttendanceCalendar />
             <Text role="heading" aria-level={2} variant="heading">
               {t('points.history')}
