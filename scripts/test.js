@@ -4,7 +4,7 @@ import { installIfMissing } from './install.js';
 import { run, step } from './run.js';
 import { bundleSizes } from './sizes.js';
 
-const SOURCES = ['packages/core', 'apps/server', 'apps/console', 'apps/mobile', 'scripts'];
+const SOURCES = ['packages/core', 'apps/server', 'apps/console', 'apps/mobile', 'scripts', 'bench'];
 const NO_POSTGRES =
   'Left out: the race, crash and multi-process tests that need PostgreSQL. To run them, set ' +
   'TEST_DATABASE_URL to a server on which they may create databases.';

@@ -39,7 +39,7 @@ export async function tell<Event extends keyof ServerEvents>(
   const room = NOTIFY_LIMIT_BYTES - Buffer.byteLength(JSON.stringify(frame));
   const perMessage = Math.max(1, Math.floor(room / RECIPIENT_BYTES));
   const waiting = [...new Set(userIds)];
-  const messages = [];
+  const messages: unknown[] = [];
   while (waiting.length > 0) messages.push({ to: waiting.splice(-perMessage), frame });
   await publish(queries, SOCKET_EVENT, messages);
 }

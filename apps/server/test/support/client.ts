@@ -39,7 +39,7 @@ export class Client {
 
   /** Status and body, whatever they are. */
   send<N extends Name>(name: N, input: Input<N> = {}) {
-    const { params, query = {}, body, key } = input as Record<string, never>;
+    const { params, query = {}, body, key } = input as unknown as Record<string, never>;
     const route = allRoutes[name];
     const given = Object.entries<string>(query).filter(([, value]) => value !== undefined);
     const search = given.length > 0 ? `?${new URLSearchParams(given)}` : '';

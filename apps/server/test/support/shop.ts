@@ -6,7 +6,7 @@ import type { Client } from './client';
 export const GOOD_CARD = { number: TEST_CARDS.approved, expiry: '12/39', cvc: '123' };
 export const DECLINED_CARD = { ...GOOD_CARD, number: TEST_CARDS.declined };
 
-export function newProduct({ operator }: Scene, details = {}) {
+export function newProduct({ operator }: { operator: Client }, details = {}) {
   const body = { name: 'Tumbler', price: 20_000, stock: 5, memberOnly: false, ...details };
   return operator.call('createProduct', { body });
 }

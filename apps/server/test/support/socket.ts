@@ -8,7 +8,7 @@ import type { Client } from './client';
 /** A signed-in socket that keeps what it hears. */
 export async function openSocket({ url, accessToken }: Client) {
   const socket = new WebSocket(`${url.replace('http', 'ws')}${SOCKET_PATH}`);
-  const unread = [];
+  const unread: ReturnType<typeof JSON.parse>[] = [];
   socket.on('message', (bytes) => unread.push(JSON.parse(String(bytes))));
   const closed = new Promise<number>((resolve) => socket.once('close', resolve));
   const send = (event: string, data: unknown) => socket.send(JSON.stringify({ event, data }));

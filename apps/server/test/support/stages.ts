@@ -1,6 +1,7 @@
 import type { RouteInput, Routes } from '@group-savings/core';
 
 import type { Actor, Scene } from './actors';
+import type { Client } from './client';
 
 export type StageBody = Partial<RouteInput<Routes['createStage']>['body']>;
 
@@ -11,7 +12,7 @@ export function joining({ id }: { id: string }, position: number) {
   return { params: { id }, body: { position, consent: true as const } };
 }
 
-export function joinStage(member: Actor, stage: { id: string }, position: number) {
+export function joinStage(member: Client, stage: { id: string }, position: number) {
   return member.call('joinStage', joining(stage, position));
 }
 
