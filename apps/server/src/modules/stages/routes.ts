@@ -28,7 +28,7 @@ export function registerStageRoutes(api: Api, { db, clock }: Services): void {
   api.handle('listStages', ({ query }) => listStages(db, query));
   api.handle('listMyStages', ({ caller, query }) => ownStages(db, caller, query));
   api.handle('getStage', async ({ caller, params }) =>
-    stageView(db, await readStage(db, params.id), caller)
+    stageView(db, await readStage(db, params.id), caller, clock.today())
   );
   api.handle('getStageConsent', async ({ caller, params }) =>
     found(

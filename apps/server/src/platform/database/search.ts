@@ -5,9 +5,12 @@ export const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector
 // Normalising can turn one character into many, and a lexeme has a limited size.
 const MAX_LETTERS = 100;
 
-/** Case and spacing vary with whoever types a Korean name, so both are ignored. */
+/** Case and spacing vary with whoever types a Korean name, and iPhones curl an apostrophe. */
 function letters(text: string): string[] {
-  return [...text.normalize('NFKC').toLowerCase().replace(/\s/g, '')].slice(0, MAX_LETTERS);
+  return [...text.normalize('NFKC').toLowerCase().replace(/\s/g, '').replace(/[‘’]/g, "'")].slice(
+    0,
+    MAX_LETTERS
+  );
 }
 
 function lexeme(characters: string[]): string {
