@@ -104,7 +104,7 @@ export function Sheet({ open, onClose, title, footer, children }: Props): ReactN
                   className="w-full max-w-2xl gap-4 self-center px-4"
                   style={{ paddingBottom: bottom + 16 }}>
                   <View className="-mb-2 -mr-2 flex-row items-center">
-                    <Text role="heading" aria-level={2} variant="title" className="flex-1">
+                    <Text role="heading" aria-level={2} variant="title" className="flex-1 py-2">
                       {title}
                     </Text>
                     <IconButton

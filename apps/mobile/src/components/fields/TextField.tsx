@@ -3,8 +3,8 @@ import type { ReactNode, Ref } from 'react';
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { TextInput as NativeInput } from 'react-native';
-import { View } from 'react-native';
+import type { TextInput as NativeInput, TextStyle } from 'react-native';
+import { Platform, View } from 'react-native';
 import type { TextInputProps } from 'react-native-paper';
 import { TextInput } from 'react-native-paper';
 
@@ -16,6 +16,12 @@ import { Text } from '../Text';
 import { FieldFrame } from './FieldFrame';
 import type { FieldProps } from './useField';
 import { useField } from './useField';
+
+// Paper sizes it in pixels, which a browser's text size leaves as they are.
+const TYPED_TEXT = {
+  width: '100%',
+  ...(Platform.OS === 'web' && { fontSize: '1rem' }),
+} as TextStyle;
 
 export interface InputProps extends Omit<TextInputProps, 'label' | 'error' | 'ref'> {
   label: string;
@@ -60,7 +66,7 @@ export function Input({
           aria-label={label}
           error={Boolean(error)}
           style={{ backgroundColor: card }}
-          contentStyle={{ width: '100%', paddingRight: edge ? 52 : 16 }}
+          contentStyle={[TYPED_TEXT, { paddingRight: edge ? 52 : 16 }]}
           {...(secret && { secureTextEntry: !shown, autoCapitalize: 'none', autoCorrect: false })}
           {...rest}
         />

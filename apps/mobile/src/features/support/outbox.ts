@@ -1,5 +1,6 @@
+import { randomId } from '@group-savings/core/client';
+
 import { accountStore } from '@/stores/accountStore';
-import { randomId } from '@/utils/randomId';
 
 export interface QueuedMessage {
   clientId: string;
