@@ -1,5 +1,5 @@
-import { bankAccountInput, id, instant, MAX_AMOUNT_WON, won } from '@group-savings/core';
-import { bankTransferId, virtualAccountInput } from '@group-savings/core/operator';
+import { bankAccountInput, id, MAX_AMOUNT_WON, won } from '@group-savings/core';
+import { bankTime, bankTransferId, virtualAccountInput } from '@group-savings/core/operator';
 import * as z from 'zod';
 
 import type { PartnerOperation } from './link';
@@ -12,7 +12,7 @@ export const bankNotice = z.object({
   transferId: bankTransferId,
   virtualAccountNo: virtualAccountInput,
   amount: won.min(1).max(MAX_AMOUNT_WON),
-  transferredAt: instant,
+  transferredAt: bankTime,
 });
 export type BankNotice = z.output<typeof bankNotice>;
 

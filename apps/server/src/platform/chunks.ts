@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 
 import { and, eq, notInArray } from 'drizzle-orm';
+import pLimit from 'p-limit';
 
 import type { Tx } from './database';
 import { describeError } from './log';
@@ -8,6 +9,8 @@ import type { Platform } from './platform';
 import { jobFaults } from './tables';
 
 const DEFAULT_CHUNK_SIZE = 1000;
+/** On PostgreSQL. The embedded database has one connection. */
+const CHUNKS_AT_ONCE = 4;
 
 /** Logs a job's failure and keeps it for the operator to see. */
 export async function reportFault(
@@ -54,9 +57,11 @@ export async function inChunks(
       await reportFault(platform, job, chunk.join(), error);
     }
   }
-  for (let start = 0; start < ids.length; start += chunkSize) {
-    await attempt(ids.slice(start, start + chunkSize));
-  }
+  const chunks = Array.from({ length: Math.ceil(ids.length / chunkSize) }, (_, place) =>
+    ids.slice(place * chunkSize, (place + 1) * chunkSize)
+  );
+  const inTurn = pLimit(platform.settings.DATABASE_URL ? CHUNKS_AT_ONCE : 1);
+  await Promise.all(chunks.map((chunk) => inTurn(attempt, chunk))).finally(inTurn.clearQueue);
   const mended = and(eq(jobFaults.job, job), notInArray(jobFaults.subject, faulty));
   await platform.db.delete(jobFaults).where(mended);
 }

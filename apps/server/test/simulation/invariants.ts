@@ -107,10 +107,12 @@ const versions = MONEY_TABLES.map(
 );
 
 const readFindings = statement<{ broken: string[]; version: string }>(sql`
+  with clock(now, today) as materialized (
+    select ${sql.placeholder('now')}::timestamptz, ${sql.placeholder('today')}::date
+  )
   select array_remove(array[${sql.raw(checks.join())}], null) as broken,
     concat(${sql.raw(versions.join())}) as version
-  from (select ${sql.placeholder('now')}::timestamptz, ${sql.placeholder('today')}::date)
-    as clock(now, today)`);
+  from clock`);
 
 /** The rules that are broken, and a version that changes with any write to the money tables. */
 export async function inspect({ services: { db, clock } }: TestServer) {

@@ -5,7 +5,6 @@ import { expect } from 'vitest';
 
 import { joining, recruitingStage } from '../support/stages';
 
-import { Refused } from './world';
 import type { Actions, World } from './world';
 
 const holding = (kind: string) =>
@@ -66,9 +65,9 @@ async function payArrears(world: World) {
 }
 
 async function payWrongAmount(world: World) {
-  const { dice, members } = world;
+  const { dice } = world;
   const amount = dice.between(1, dice.pick([100, 50_000, 400_000]));
-  await world.transfer(dice.pick(members).user.virtualAccountNo!, amount);
+  await world.transfer(world.generousAccount(), amount);
 }
 
 async function withdraw(world: World) {
@@ -97,11 +96,11 @@ async function repay(world: World) {
 }
 
 export const memberActions: Actions = {
-  createStage: [2, createStage],
+  createStage: [3, createStage],
   join: [14, join],
   leave: [1, leave],
-  payAsShown: [8, payAsShown],
-  payArrears: [4, payArrears],
+  payAsShown: [5, payAsShown],
+  payArrears: [2, payArrears],
   payWrongAmount: [8, payWrongAmount],
   withdraw: [7, withdraw],
   refundCredit: [6, refundCredit],

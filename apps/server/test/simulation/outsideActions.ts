@@ -22,10 +22,9 @@ function passTime({ server, dice }: World) {
 }
 
 function notifyLate(world: World) {
-  const { server, members, dice } = world;
+  const { server, dice } = world;
   const madeAt = new Date(server.services.clock.now().getTime() - dice.between(1, 12 * DAY_MS));
-  const account = dice.pick(members).user.virtualAccountNo!;
-  return world.transfer(account, dice.between(1, 400_000), madeAt.toISOString());
+  return world.transfer(world.generousAccount(), dice.between(1, 300_000), madeAt.toISOString());
 }
 
 async function repeatNotice(world: World) {
@@ -74,7 +73,7 @@ export const outsideActions: Actions = {
   notifyLate: [5, notifyLate],
   repeatNotice: [2, repeatNotice],
   signBadly: [1, signBadly],
-  reverse: [3, (world) => reverseTransfer(world.server, world.pastTransfer())],
+  reverse: [3, async (world) => reverseTransfer(world.server, world.pastTransfer())],
   reverseBeforeNotice: [1, reverseBeforeNotice],
   payUnknownAccount: [2, (world) => world.transfer('1234567890', world.dice.between(1, 200_000))],
   setBankFault: [4, ({ server, dice }) => server.setFault('bank', dice.pick(BANK_FAULTS))],

@@ -50,6 +50,11 @@ export class World {
     this.transfers.push(await this.server.operator.call('sendTransfer', { body }));
   }
 
+  /** Some members never pay more than they must, so that debts get the time to grow old. */
+  generousAccount() {
+    return this.dice.pick(this.members.slice(3)).user.virtualAccountNo!;
+  }
+
   /** Banks repeat and reverse recent transfers far more often than old ones. */
   pastTransfer() {
     const transfer = this.dice.pick(this.transfers.slice(this.dice.oneIn(4) ? 0 : -25));

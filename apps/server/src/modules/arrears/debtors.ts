@@ -1,4 +1,4 @@
-import { day, id } from '@group-savings/core';
+import { day } from '@group-savings/core';
 import type { Day, Page, PageQuery } from '@group-savings/core';
 import type { ArrearsBand, Debtor } from '@group-savings/core/operator';
 import { sql } from 'drizzle-orm';
@@ -11,26 +11,28 @@ import { arrearsSql, koreanDaySql, outstandingSql } from '../deposits';
 
 function debtsSql(today: Day): SQL {
   return sql`(
-    select member_id, due_on, ${outstandingSql(today)} as amount from deposits deposit
+    select member_id, ordinal, due_on, ${outstandingSql(today)} as amount from deposits deposit
     where received_at is null and due_on < ${today}::date
     union all
-    select member_id, ${koreanDaySql(sql`made_at`)}, shortfall from credit_refunds
+    select member_id, ordinal, ${koreanDaySql(sql`made_at`)}, shortfall from credit_refunds
     where shortfall > 0)`;
 }
 
 export async function debtorPage(db: Queries, page: PageQuery, today: Day): Promise<Page<Debtor>> {
-  const after = readCursor(page, z.tuple([day, id]));
-  const rows = await rowsOf<Debtor>(
+  const after = readCursor(page, z.tuple([day, z.int()]));
+  const rows = await rowsOf<Debtor & { ordinal: number }>(
     db,
-    sql`select member_id as "memberId", nickname, oldest as "oldestDueOn",
-        ${today}::date - oldest as "daysLate", ${arrearsSql(sql`users.id`, today)} as arrears
+    sql`select member_id as "memberId", nickname, ordinal, due_on as "oldestDueOn",
+        ${today}::date - due_on as "daysLate", ${arrearsSql(sql`users.id`, today)} as arrears
       from (
-        select member_id, min(due_on) as oldest from ${debtsSql(today)} debt group by member_id
-        ${after && sql`having (min(due_on), member_id) > ${after}`}
-        order by oldest, member_id limit ${page.limit + 1}
-      ) debtor join users on users.id = member_id order by oldest, member_id`
+        select member_id, ordinal, due_on from ${debtsSql(today)} debt
+        where ordinal = (select own.ordinal from ${debtsSql(today)} own
+          where own.member_id = debt.member_id order by own.due_on, own.ordinal limit 1)
+        ${after && sql`and (due_on, ordinal) > ${after}`}
+        order by due_on, ordinal limit ${page.limit + 1}
+      ) oldest join users on users.id = member_id order by due_on, ordinal`
   );
-  return toPage(rows, page, ({ oldestDueOn, memberId }) => [oldestDueOn, memberId]);
+  return toPage(rows, page, ({ oldestDueOn, ordinal }) => [oldestDueOn, ordinal]);
 }
 
 /** Each debt counts in the band of its own age, so a member can be in several. */

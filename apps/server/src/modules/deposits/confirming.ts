@@ -6,8 +6,8 @@ import { onlyRow, Refusal } from '../../platform';
 import type { Tx } from '../../platform';
 import { lockMembers } from '../accounts';
 
-import { idsFrom } from './daily';
 import { historiesOf } from './history';
+import { idsFrom } from './ids';
 import { announceChange, settle } from './settle';
 import { creditRefunds, deposits, payments } from './tables';
 import type { DepositView } from './views';

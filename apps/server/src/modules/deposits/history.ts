@@ -1,4 +1,4 @@
-import { addDays, DAY_MS, koreanDay } from '@group-savings/core';
+import { koreanDay } from '@group-savings/core';
 import type { Claim, Day, LateSpell, Payment } from '@group-savings/core';
 import { sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
@@ -6,6 +6,7 @@ import type { SQL } from 'drizzle-orm';
 import { statement } from '../../platform';
 import type { Tx } from '../../platform';
 
+import { idList } from './ids';
 import { koreanDaySql } from './standing';
 
 /** What is stored of a claim's allocation. Instants are in milliseconds. */
@@ -43,37 +44,36 @@ interface PaymentRow {
 }
 
 /** Reaches each position's first unopened deposit, past which no money goes. */
-const LOOK_AHEAD_DAYS = 31;
+const LOOK_AHEAD_DAYS = 32;
 
-const ms = (instant: string): SQL => sql.raw(`(extract(epoch from ${instant}) * 1000)::bigint`);
-const members = sql`unnest(${sql.placeholder('memberIds')}::uuid[]) as member(id)`;
+const ms = (instant: string): SQL => sql.raw(`(date_part('epoch', ${instant}) * 1000)::bigint`);
+const ofMembers = sql`member_id = any(${idList('memberIds')})`;
+const lastDay = sql`${sql.placeholder('day')}::date`;
 
 const readPayments = statement<PaymentRow>(sql`
   select member_id as "memberId", amount, ordinal, ${ms('made_at')} as "madeMs",
     ${ms('confirms_at')} as "confirmsMs", ${ms('reversed_at')} as "reversedMs",
     reversed_ordinal as "reversedOrdinal"
-  from ${members} join payments on member_id = member.id`);
+  from payments where ${ofMembers}`);
 
 const readClaims = statement<
   StoredClaim & { aroseMs: number; ordinal: number },
-  { memberIds: string[]; opensBy: Day }
+  { memberIds: string[]; day: Day }
 >(sql`
-  select 'deposit' as kind, deposit.id, deposit.member_id as "memberId",
-    deposit.stage_id as "stageId", deposit.ordinal, ${ms('stage.started_at')} as "aroseMs",
-    ${ms(`opens_on - interval '9 hours'`)} as "opensMs", due_on as "dueOn", amount, deposit.fee,
+  select 'deposit' as kind, id, member_id as "memberId", stage_id as "stageId", ordinal,
+    (select ${ms('started_at')} from stages where stages.id = stage_id) as "aroseMs",
+    ${ms(`opens_on - interval '9 hours'`)} as "opensMs", due_on as "dueOn", amount, fee,
     waived_interest as "waivedInterest", paid, paid_late as "paidLate",
     ${ms('received_at')} as "receivedMs", ${ms('confirms_at')} as "confirmsMs", repaying,
-    recipient.payout_status <> 'scheduled' as "paidOut"
-  from ${members}
-  join deposits deposit on deposit.member_id = member.id
-  join stages stage on stage.id = deposit.stage_id
-  join positions recipient on recipient.stage_id = deposit.stage_id and recipient.index = round
-  where opens_on <= ${sql.placeholder('opensBy')}::date or round = 2
+    due_on <= ${lastDay} and (select payout_status <> 'scheduled' from positions
+      where positions.stage_id = deposit.stage_id and index = round) as "paidOut"
+  from deposits deposit
+  where ${ofMembers} and (opens_on <= ${lastDay} + ${LOOK_AHEAD_DAYS}::int or round = 2)
   union all
-  select 'refund', refund.id, member_id, null, ordinal, ${ms('made_at')}, ${ms('made_at')},
+  select 'refund', id, member_id, null, ordinal, ${ms('made_at')}, ${ms('made_at')},
     ${koreanDaySql(sql`made_at`)}, amount, 0, 0, amount - shortfall, '[]', null,
     ${ms('confirms_at')}, repaying, true
-  from ${members} join credit_refunds refund on member_id = member.id`);
+  from credit_refunds where ${ofMembers}`);
 
 /** The histories of those among these members who have ever paid anything. */
 export async function historiesOf(
@@ -101,8 +101,8 @@ export async function historiesOf(
   }
   if (histories.size === 0) return [];
 
-  const opensBy = addDays(koreanDay(new Date(latestMs + DAY_MS)), LOOK_AHEAD_DAYS);
-  for (const claim of await readClaims(tx, { memberIds: [...histories.keys()], opensBy })) {
+  const day = koreanDay(new Date(latestMs));
+  for (const claim of await readClaims(tx, { memberIds: [...histories.keys()], day })) {
     const history = histories.get(claim.memberId)!;
     claim.arose = { ms: claim.aroseMs, order: claim.ordinal };
     history.claims.push(claim);

@@ -4,7 +4,7 @@ import { announceConfirmations, announceOverdue, spendPrepaidCredit } from './da
 import { registerDepositRoutes } from './routes';
 
 export * from './confirming';
-export { idsFrom } from './daily';
+export * from './ids';
 export * from './repayment';
 export * from './schedule';
 export * from './settle';

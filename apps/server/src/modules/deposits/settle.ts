@@ -1,16 +1,17 @@
 import { allocate, isCleared, sum, unpaidAmount } from '@group-savings/core';
 import type { Allocation } from '@group-savings/core';
 import { sql } from 'drizzle-orm';
+import type { SQL } from 'drizzle-orm';
 
 import { accountOf, house, post } from '../../ledger';
 import type { LedgerAccount, Posting } from '../../ledger';
-import { rowsAs, tell } from '../../platform';
+import { statement, tell } from '../../platform';
 import type { Tx } from '../../platform';
-import { notify } from '../inbox';
-import type { NewNotice } from '../inbox';
+import { notifySelected } from '../inbox';
 
 import { historiesOf } from './history';
 import type { Progress, StoredClaim } from './history';
+import { idList } from './ids';
 
 interface Change extends Progress {
   /** The claim as it is stored. */
@@ -57,48 +58,57 @@ function postingsOf({ was, paid }: Change, at: Date): Posting[] {
   ];
 }
 
-const isoOf = (ms: number | null): string | null =>
-  ms === null ? null : new Date(ms).toISOString();
+const instantOf = (ms: string): SQL => sql.raw(`to_timestamp(progress.${ms} / 1000)`);
+const column = (name: string, type: string): SQL =>
+  sql`(select ${sql.placeholder(name)}::${sql.raw(type)}[])`;
 
-const PROGRESS_TYPES = {
-  id: 'uuid',
-  paid: 'bigint',
-  paidLate: 'text',
-  receivedAt: 'timestamptz',
-  confirmsAt: 'timestamptz',
-  repaying: 'bigint',
-  coveredAt: 'timestamptz',
-  covered: 'bigint',
-};
+const writeProgress = statement(sql`
+  with progress as (
+    select * from unnest(${idList('id')}, ${column('paid', 'bigint')},
+      ${column('paidLate', 'text')}, ${column('receivedMs', 'float8')},
+      ${column('confirmsMs', 'float8')}, ${column('repaying', 'bigint')},
+      ${column('covered', 'bigint')}
+    ) as progress(id, paid, paid_late, received_ms, confirms_ms, repaying, covered)
+  ), refunds as (
+    update credit_refunds refund set shortfall = amount - progress.paid,
+      confirms_at = ${instantOf('confirms_ms')}, repaying = progress.repaying
+    from progress where refund.id = progress.id
+  )
+  update deposits deposit set paid = progress.paid, paid_late = progress.paid_late::jsonb,
+    received_at = ${instantOf('received_ms')}, confirms_at = ${instantOf('confirms_ms')},
+    repaying = progress.repaying, covered_amount = greatest(covered_amount, covered),
+    covered_at = coalesce(covered_at,
+      case when covered is not null then ${sql.placeholder('at')}::timestamptz end)
+  from progress where deposit.id = progress.id`);
 
 async function store(tx: Tx, changes: Change[], at: Date): Promise<void> {
-  const rows = changes.map(({ was, paid, paidLate, receivedMs, confirmsMs, repaying }) => ({
-    id: was.id,
-    paid,
-    paidLate: JSON.stringify(paidLate),
-    receivedAt: isoOf(receivedMs),
-    confirmsAt: isoOf(confirmsMs),
-    repaying,
-    coveredAt: was.paidOut && receivedMs === null ? at.toISOString() : null,
-    covered: was.paidOut ? unpaidAmount({ amount: was.amount, paid }) : 0,
-  }));
-  await tx.execute(sql`
-    with progress as (select * from ${rowsAs('progress', rows, PROGRESS_TYPES)}), refunds as (
-      update credit_refunds refund set shortfall = amount - progress.paid,
-        confirms_at = "confirmsAt", repaying = progress.repaying
-      from progress where refund.id = progress.id
-    )
-    update deposits deposit set paid = progress.paid, paid_late = "paidLate"::jsonb,
-      received_at = "receivedAt", confirms_at = "confirmsAt", repaying = progress.repaying,
-      covered_at = coalesce(covered_at, "coveredAt"),
-      covered_amount = greatest(covered_amount, covered)
-    from progress where deposit.id = progress.id`);
+  await writeProgress(tx, {
+    at: at.toISOString(),
+    id: changes.map(({ was }) => was.id),
+    paid: changes.map(({ paid }) => paid),
+    paidLate: changes.map(({ paidLate }) => JSON.stringify(paidLate)),
+    receivedMs: changes.map(({ receivedMs }) => receivedMs),
+    confirmsMs: changes.map(({ confirmsMs }) => confirmsMs),
+    repaying: changes.map(({ repaying }) => repaying),
+    covered: changes.map(({ was: { paidOut, amount }, paid, receivedMs }) =>
+      paidOut && receivedMs === null ? unpaidAmount({ amount, paid }) : null
+    ),
+  });
+  const confirmed = changes.filter(
+    ({ receivedMs, confirmsMs }) => receivedMs !== null && confirmsMs! <= at.getTime()
+  );
+  const confirmedIds = confirmed.map(({ was }) => was.id);
+  if (confirmedIds.length > 0) await notifyConfirmed(tx, confirmedIds, at);
 }
 
-function confirmationNotices({ was, receivedMs, confirmsMs }: Change, at: Date): NewNotice[] {
-  if (was.stageId === null || receivedMs === null || confirmsMs! > at.getTime()) return [];
-  const facts = { stageId: was.stageId, amount: was.amount + was.fee, day: was.dueOn };
-  return [{ userId: was.memberId, kind: 'deposit_confirmed', ref: was.id, at, ...facts }];
+export function notifyConfirmed(tx: Tx, depositIds: string[], at: Date): Promise<void> {
+  return notifySelected(
+    tx,
+    sql`select member_id, 'deposit_confirmed', ordinal, ${at.toISOString()}::timestamptz, stage_id,
+        amount + fee, due_on
+      from deposits where id = any((select ${sql.param(depositIds)}::uuid[])::uuid[])
+        and received_at is not null order by ordinal`
+  );
 }
 
 /**
@@ -117,17 +127,14 @@ export async function settle(
     .map((debt) => progressOf(debt, at))
     .filter((change) => summary(change) !== summary(change.was));
   if (changes.length > 0) await store(tx, changes, at);
+  await announceChange(tx, memberIds);
 
+  // Last, because it locks pots that other members are waiting to pay into.
   const postings = [...causes, ...changes.flatMap((change) => postingsOf(change, at))];
   await post(tx, [
     ...postings.filter(({ to }) => to.kind === 'prepaid'),
     ...postings.filter(({ to }) => to.kind !== 'prepaid'),
   ]);
-  await notify(
-    tx,
-    changes.flatMap((change) => confirmationNotices(change, at))
-  );
-  await announceChange(tx, memberIds);
 }
 
 export function announceChange(tx: Tx, memberIds: readonly string[]): Promise<void> {

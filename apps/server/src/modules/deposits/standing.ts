@@ -7,6 +7,8 @@ import { balanceSql } from '../../ledger';
 import { onlyRow, statement } from '../../platform';
 import type { Queries } from '../../platform';
 
+import { idList } from './ids';
+
 type Value = SQLWrapper | string;
 
 export const koreanDaySql = (instant: SQL): SQL<Day> =>
@@ -51,7 +53,7 @@ export function asOf(at: Date): { now: string; today: Day } {
 }
 
 const [today, now] = [sql.placeholder('today'), sql.placeholder('now')];
-const askedMembers = sql`unnest(${sql.placeholder('memberIds')}::uuid[]) as member(id)`;
+const askedMembers = sql`unnest(${idList('memberIds')}) as member(id)`;
 
 const readArrears = statement<{ id: string; arrears: number }>(
   sql`select member.id, ${arrearsSql(sql`member.id`, today)} as arrears from ${askedMembers}`

@@ -6,8 +6,7 @@ import { accountOf, house, houseBalance, post } from '../../ledger';
 import type { Posting } from '../../ledger';
 import { inChunks, rowsAs, rowsOf, statement } from '../../platform';
 import type { Queries, Tx } from '../../platform';
-import { lockMembers } from '../accounts';
-import { announceChange, idsFrom, restrictionsAmong } from '../deposits';
+import { announceChange, idList, idsFrom, restrictionsAmong } from '../deposits';
 import { notify } from '../inbox';
 import type { NewNotice } from '../inbox';
 import type { DailyStep } from '../module';
@@ -25,12 +24,15 @@ interface Cover {
   amount: number;
 }
 
-const stageIds = sql`${sql.placeholder('stageIds')}::uuid[]`;
-const positionIds = sql`${sql.placeholder('positionIds')}::uuid[]`;
+const stageIds = idList('stageIds');
+const positionIds = idList('positionIds');
 const instant = sql`${sql.placeholder('at')}::timestamptz`;
 
-const readHolders = statement<{ memberId: string }>(sql`
-  select member_id as "memberId" from positions where stage_id = any(${stageIds})`);
+// A shared lock keeps their payments still, yet lets their other stages pay out meanwhile.
+const lockHolders = statement<{ memberId: string }>(sql`
+  select id as "memberId" from users
+  where id = any(array(select member_id from positions where stage_id = any(${stageIds})))
+  order by id for share`);
 
 const readDue = statement<PayoutPart & { deposited: number | null }>(sql`
   select recipient.id as "positionId", member_id as "memberId", stage_id as "stageId",
@@ -62,8 +64,7 @@ const recordPayouts = statement(sql`
 
 async function payOut(tx: Tx, ids: string[], day: Day): Promise<void> {
   const at = startOfDay(day);
-  const holderIds = membersOf(await readHolders(tx, { stageIds: ids }));
-  await lockMembers(tx, holderIds);
+  const holderIds = membersOf(await lockHolders(tx, { stageIds: ids }));
   const due = await readDue(tx, { stageIds: ids, day });
   // A pot also holds next month's early deposits, which must not hide a gap in this month's.
   if (due.some(({ amount, deposited }) => deposited !== amount)) {

@@ -6,7 +6,6 @@ import {
   day,
   id,
   idParams,
-  instant,
   operatorReason,
   pageOf,
   pageQuery,
@@ -16,6 +15,7 @@ import {
 
 import {
   arrearsBandShape,
+  bankTime,
   bankTransferId,
   booksShape,
   debtorShape,
@@ -163,7 +163,7 @@ export const depositOperatorRoutes = {
       virtualAccountNo: virtualAccountInput,
       amount: positiveAmount,
       transferId: bankTransferId.optional(),
-      transferredAt: instant.optional(),
+      transferredAt: bankTime.optional(),
     }),
     response: sandboxTransferShape,
   },

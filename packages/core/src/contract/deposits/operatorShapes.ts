@@ -5,6 +5,7 @@ import { day, id, instant, requiredText, typedDigits, won } from '../shapes';
 import { depositShape, withdrawalShape } from './shapes';
 
 export const bankTransferId = requiredText(100);
+export const bankTime = instant.refine((text) => text >= '2000', 'date');
 export const virtualAccountInput = typedDigits(/^\w{1,40}$/, 'invalid');
 
 export const TRANSFER_STATUSES = [
