@@ -19,7 +19,12 @@ module.exports = {
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './src/assets/icon.png', backgroundColor: '#6D28D9' },
   },
-  web: { bundler: 'metro', output: 'single', favicon: './src/assets/icon.png' },
+  web: {
+    bundler: 'metro',
+    output: 'single',
+    favicon: './src/assets/icon.png',
+    themeColor: '#6D28D9',
+  },
   plugins: [
     'expo-router',
     'expo-secure-store',

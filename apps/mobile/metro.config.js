@@ -7,9 +7,8 @@ const { withNativeWind } = require('nativewind/metro');
 /** Parts of libraries that the app never runs, as [importing file, imported name]. */
 const LEFT_OUT = [
   [/expo-router/, /^expo-symbols$/],
-  // It serves remote push alone, and throws on import in Expo Go for Android.
-  [/expo-notifications/, /DevicePushTokenAutoRegistration/],
-  [/zod/, /\/locales\/index\.c?js$/],
+  [/gifted-charts-core.dist.index/, /^\.\/(Line|Bubble|Pie|Population|Radar|CandleStick)/],
+  [/zod/, /\/(locales\/index|compile|(de)?serialize|from-json-schema)\.c?js$/],
 ];
 
 const config = getDefaultConfig(__dirname);

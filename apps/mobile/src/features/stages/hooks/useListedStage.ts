@@ -1,8 +1,7 @@
 import type { ListedStage, Page } from '@group-savings/core';
+import { readKey } from '@group-savings/core/client';
 import type { InfiniteData } from '@tanstack/react-query';
 import { useQueryClient } from '@tanstack/react-query';
-
-import { readKey } from '@/services/cache';
 
 /** What a cached list knows of a stage, for while its own page is loading or out of reach. */
 export function useListedStage(id: string): ListedStage | undefined {
