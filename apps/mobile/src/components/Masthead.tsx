@@ -57,7 +57,7 @@ export function Masthead({ title, subtitle, root, action }: MastheadProps): Reac
           <IconButton icon="arrow-left" tone="white" label={t('common.back')} onPress={goBack} />
         )}
         <View className="flex-1 px-2">
-          <Text role="heading" variant={root ? 'figure' : 'title'} tone="white">
+          <Text role="heading" numberOfLines={2} variant={root ? 'figure' : 'title'} tone="white">
             {title}
           </Text>
           {subtitle ? (

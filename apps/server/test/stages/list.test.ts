@@ -1,4 +1,4 @@
-import { AUDIENCES } from '@group-savings/core';
+import { AUDIENCES, routes } from '@group-savings/core';
 import fc from 'fast-check';
 import { beforeAll, expect, it } from 'vitest';
 
@@ -62,6 +62,13 @@ function expectedOffers({ audience, maxMonthlyDeposit = Infinity }) {
 
 it('lists the newest first when no audience is asked for', async () => {
   expect(await names({})).toEqual(TERMS.map(({ name }) => name).reverse());
+});
+
+it('answers with the contract’s fields alone, also beside a bad request', async () => {
+  const ask = (query) => server.operator.send('listStages', { query });
+  const [good, bad] = await Promise.all([ask({ audience: 'quick' }), ask({ cursor: 'x' })]);
+  expect(routes.listStages.response.parse(good.body)).toEqual(good.body);
+  expect(bad.status).toBe(400);
 });
 
 it('leaves a stage out of returns when the fee exceeds every gain', async () => {

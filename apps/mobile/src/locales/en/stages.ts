@@ -154,7 +154,7 @@ export const stages = {
     binding: 'You can leave until the last position is taken, and not after.',
     bindingNow:
       'This is the last free position: the stage starts at once, and you cannot leave it.',
-    agree: 'I have read these terms and agree to them',
+    agree: 'I agree to these terms',
   },
   join: {
     action: 'Join position {{index}}',

@@ -4,7 +4,7 @@ import { and, gte, lte, sql } from 'drizzle-orm';
 import type { Column, SQL } from 'drizzle-orm';
 import * as z from 'zod';
 
-import { nameQuery, readCursor, rowsOf, statement, toPage } from '../../platform';
+import { gathered, nameQuery, readCursor, rowsOf, statement, toPage } from '../../platform';
 import type { Queries } from '../../platform';
 
 import { stageOffers } from './tables';
@@ -69,10 +69,7 @@ function filtersOf(query: StageListQuery): SQL | undefined {
   );
 }
 
-export async function listStages(
-  queries: Queries,
-  query: StageListQuery
-): Promise<Page<ListedStage>> {
+async function listStages(queries: Queries, query: StageListQuery): Promise<Page<ListedStage>> {
   const [rank, serial] = readCursor(query, cursorShape) ?? BEFORE_ALL;
   const place = { audience: query.audience ?? 'all', rank, serial };
   const filters = filtersOf(query);
@@ -86,4 +83,15 @@ export async function listStages(
     return listing;
   });
   return { ...page, items };
+}
+
+/** A page is the same for every member, so requests that arrive together share its JSON. */
+export function stagePages(db: Queries): (query: StageListQuery) => Promise<Buffer | undefined> {
+  const pageOf = async (key: string): Promise<Buffer> =>
+    Buffer.from(JSON.stringify(await listStages(db, JSON.parse(key))));
+  // Each page is its own promise: a bad cursor or a slow filter affects no other request.
+  const read = gathered(
+    async (keys: string[]) => new Map([...new Set(keys)].map((key) => [key, pageOf(key)]))
+  );
+  return async (query) => await read(JSON.stringify(query));
 }

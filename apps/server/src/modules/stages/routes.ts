@@ -9,7 +9,7 @@ import { withdrawStage } from './cancelling';
 import { createStage } from './creating';
 import { exposureLimit } from './eligibility';
 import { joinStage, leaveStage } from './joining';
-import { listStages } from './list';
+import { stagePages } from './list';
 import { readStage } from './records';
 import type { StageRecord } from './records';
 import { approveStage, rejectStage } from './review';
@@ -25,7 +25,10 @@ export function registerStageRoutes(api: Api, { db, clock }: Services): void {
       call.commit(async (tx) => stageView(tx, await change(tx, call), call.caller, clock.today()));
   }
 
-  api.handle('listStages', ({ query }) => listStages(db, query));
+  const readPage = stagePages(db);
+  api.handle('listStages', async ({ query, reply }) =>
+    reply.type('application/json; charset=utf-8').send(await readPage(query))
+  );
   api.handle('listMyStages', ({ caller, query }) => ownStages(db, caller, query));
   api.handle('getStage', async ({ caller, params }) =>
     stageView(db, await readStage(db, params.id), caller, clock.today())

@@ -1,14 +1,25 @@
+import { wonText } from '@group-savings/core';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Note, Section, Text } from '@/components';
+import { Card, Fact, Note, Section, Text } from '@/components';
 
 import type { DraftControl } from '../hooks/useDraft';
 import { useDraft } from '../hooks/useDraft';
 
 import { DepositTable } from './DepositTable';
 import { RateCapFlag, TrueRates } from './TrueRates';
+
+/** The table in one line, which stays in view while the sliders hide the rest. */
+export function DraftRange({ control }: { control: DraftControl }): ReactNode {
+  const { t } = useTranslation();
+  const deposits = useDraft(control)?.positions.map(({ monthlyDeposit }) => monthlyDeposit);
+  const ends = new Set(deposits && [Math.min(...deposits), Math.max(...deposits)]);
+  return (
+    <Fact label={t('stages.monthlyDeposit')} value={[...ends].map(wonText).join(' – ') || '—'} />
+  );
+}
 
 /** Follows the form by itself, so that a moving slider redraws nothing else. */
 export function DraftTable({ control }: { control: DraftControl }): ReactNode {

@@ -32,7 +32,7 @@ export function NetResultChart({ positions, marked }: Props): ReactNode {
   const slot = width / months;
   const bars = positions.map(({ index, netResult }) => ({
     value: Math.sign(netResult) * Math.max(2, Math.abs(netResult) * pointsPerWon),
-    frontColor: index === marked ? palette.brand : `${palette[netResult > 0 ? 'gain' : 'owed']}99`,
+    frontColor: index === marked ? palette.brand : `${palette.brand}55`,
   }));
 
   return (

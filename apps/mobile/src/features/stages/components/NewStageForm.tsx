@@ -17,12 +17,11 @@ import { Button, Card, Chip, FieldFrame, isRefusal, Screen, Sheet, TextField } f
 import type { Write } from '@/hooks';
 import { useShapeForm, useToday, useVerifyFirst, useWrite } from '@/hooks';
 
-import { AUDIENCE_LOOK } from '../audiences';
 import type { DraftControl } from '../hooks/useDraft';
 import { useDraft } from '../hooks/useDraft';
 
 import { DateFields, MonthsField, PayoutField, RateField } from './draftFields';
-import { DraftTable } from './DraftTable';
+import { DraftRange, DraftTable } from './DraftTable';
 import { JoinRefusal } from './JoinRefusal';
 import { Consent } from './Terms';
 
@@ -104,7 +103,12 @@ export function NewStageForm(): ReactNode {
     <Screen
       title={t('stages.create.title')}
       unsaved={form.formState.isDirty}
-      footer={<Button label={t('stages.create.submit')} write={create} onPress={submit} />}>
+      footer={
+        <>
+          <DraftRange control={control} />
+          <Button label={t('stages.create.submit')} write={create} onPress={submit} />
+        </>
+      }>
       <TextField
         control={control}
         name="name"
@@ -121,7 +125,6 @@ export function NewStageForm(): ReactNode {
           {AUDIENCES.map((audience) => (
             <Chip
               key={audience}
-              icon={AUDIENCE_LOOK[audience].icon}
               label={t(`stages.audience.${audience}.name`)}
               onPress={() =>
                 form.reset(
