@@ -111,6 +111,21 @@ test('a post has bold, lists, a link and a photo, and Hangul typed mid-sentence 
   );
 });
 
+test('pasted text keeps the allowed formats and loses the rest', async ({ page, server }) => {
+  const author = await server.newMember();
+  await openApp(page, author, '/community/new');
+  await field(page, 'Title').fill('From my blog');
+  await page.evaluate(
+    (html) => navigator.clipboard.write([new ClipboardItem({ 'text/html': html })]),
+    `<h1>Plan</h1><div style="color:red">Save <b>first</b><br>1 &lt; 2</div><img src="${server.url}/health">`
+  );
+  await field(page, 'Body').press('ControlOrMeta+v');
+  await expect(field(page, 'Body')).toContainText('Plan');
+  expect((await publish(page, author)).bodyHtml).toBe(
+    '<p>Plan</p><p>Save <strong>first</strong><br />1 &lt; 2</p>'
+  );
+});
+
 test('a post takes ten pictures in order, and an unreadable one is left out', async ({
   page,
   server,

@@ -87,8 +87,11 @@ test('an operator hears of a long chat, reads back through it and replies in the
   await checkScreen(page, 'chat-desk');
 
   await button(page, /모으미/).click();
-  await button(page, 'Show earlier messages').click();
-  await expect(seen(page, 'Question 1')).toBeVisible();
+  await page.getByRole('log').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, -600);
+    await expect(seen(page, 'Question 1')).toBeInViewport({ timeout: 200 });
+  }).toPass();
   await send(page, 'Yes, to all of them.', 'Write a reply');
   await expect(page.getByRole('log').getByText('Yes, to all of them.')).toBeInViewport();
   expect((await storedMessages(server)).at(-1)).toBe('Yes, to all of them.');

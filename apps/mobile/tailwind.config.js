@@ -13,6 +13,12 @@ module.exports = {
     // In pixels, so that a browser's text size enlarges text alone, as a phone's does.
     spacing: mapValues(spacing, (size) => size.replace(/(.+)rem/, (_, rem) => `${rem * 16}px`)),
     // PaletteView sets these variables for the theme in use.
-    extend: { colors: mapValues(palettes.light, (_, name) => `var(--${name})`) },
+    extend: {
+      colors: {
+        ...mapValues(palettes.light, (_, name) => `var(--${name})`),
+        // Tailwind's reset gives placeholders this colour, and its own is too pale.
+        gray: { 400: 'var(--subtle)' },
+      },
+    },
   },
 };

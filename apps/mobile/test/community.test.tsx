@@ -123,7 +123,7 @@ test('a photo is shrunk until it fits in 1 MB, then placed in the editor', async
   await press('Add pictures');
   await pass();
 
-  expect(size).toEqual({ width: 900, height: 1200 });
+  expect(size).toEqual({ width: 778, height: 1038 });
   expect(app.calls('uploadPicture')[0].body.base64.length).toBeLessThanOrEqual(
     MAX_PICTURE_BASE64_LENGTH
   );

@@ -9,7 +9,7 @@ import { SupportChat } from '@/features/support/components/SupportChat';
 import { useChatDelivery } from '@/features/support/hooks/useChatDelivery';
 import { keepSocketOpen } from '@/services/socket';
 
-import { fill, pass, press, renderScreen, service } from './support';
+import { fakeSockets, fill, pass, press, renderScreen, service } from './support';
 
 const page = (...items) => ({ items, nextCursor: null });
 const message = {
@@ -27,33 +27,27 @@ function LiveChat() {
   return <SupportChat />;
 }
 
-function scriptSocket() {
-  const sent = [];
-  const socket = { send: (text) => sent.push(JSON.parse(text).data), close() {} };
-  global.WebSocket = jest.fn(() => socket);
-  const emit = (event, data = {}) =>
-    act(async () => socket.onmessage({ data: JSON.stringify({ event, data }) }));
-  return { sent, emit };
-}
-
 test('the queue goes one message at a time, resends what fails and steps over what is refused', async () => {
-  const { sent, emit } = scriptSocket();
+  const sockets = fakeSockets();
   await renderScreen(<LiveChat />, { answers: { listMyMessages: page() } });
   for (const text of ['one', 'two', 'three']) {
     await fill('Write a message', text);
     await press('Send');
   }
   expect(screen.getAllByText('Waiting to send')).toHaveLength(3);
-  expect(sent).toEqual([]);
+  const socket = sockets.at(-1);
+  const sent = () => socket.sent.map(({ data }) => data);
+  expect(sent()).toEqual([]);
 
-  await emit('ready');
-  await emit('error', { code: 'server_error', clientId: sent[0].clientId });
+  await socket.receive('ready');
+  const [first] = sent();
+  await socket.receive('error', { code: 'server_error', clientId: first.clientId });
   await pass(5000);
-  expect(sent).toEqual([sent[0], sent[0]]);
+  expect(sent()).toEqual([first, first]);
 
-  await emit('message:new', { ...message, ...sent[0] });
-  await emit('error', { code: 'bad_input', clientId: sent[2].clientId });
-  expect(sent.map(({ body }) => body)).toEqual(['one', 'one', 'two', 'three']);
+  await socket.receive('message:new', { ...message, ...first });
+  await socket.receive('error', { code: 'bad_input', clientId: sent()[2].clientId });
+  expect(sent().map(({ body }) => body)).toEqual(['one', 'one', 'two', 'three']);
   await press('Delete');
   expect(screen.queryByText('two')).toBeNull();
 });

@@ -1,4 +1,4 @@
-import { MAX_PICTURE_BASE64_LENGTH, MAX_PICTURE_SIDE_PX } from '@group-savings/core';
+import { MAX_PICTURE_BASE64_LENGTH, storedPictureSize } from '@group-savings/core';
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 import type { ReactNode } from 'react';
@@ -12,14 +12,13 @@ import { Button } from './controls';
 import { Field } from './fields';
 
 /** Halves a picture until the server would take it. */
-function fittedDataUrl(picture: ImageBitmap, side = MAX_PICTURE_SIDE_PX): string {
-  const scale = Math.min(1, side / Math.max(picture.width, picture.height));
-  const canvas = document.createElement('canvas');
-  canvas.width = Math.ceil(picture.width * scale);
-  canvas.height = Math.ceil(picture.height * scale);
+function fittedDataUrl(picture: ImageBitmap, size = storedPictureSize(picture)): string {
+  const canvas = Object.assign(document.createElement('canvas'), size);
   canvas.getContext('2d')?.drawImage(picture, 0, 0, canvas.width, canvas.height);
   const dataUrl = canvas.toDataURL('image/webp', 0.9);
-  return dataUrl.length <= MAX_PICTURE_BASE64_LENGTH ? dataUrl : fittedDataUrl(picture, side / 2);
+  return dataUrl.length <= MAX_PICTURE_BASE64_LENGTH
+    ? dataUrl
+    : fittedDataUrl(picture, storedPictureSize(size, 0.5));
 }
 
 interface PickerProps {

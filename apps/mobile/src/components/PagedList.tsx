@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -36,6 +37,8 @@ export function PagedList<Item>({
   keyOf = idOf,
 }: Props<Item>): ReactNode {
   const refreshControl = usePullToRefresh(query.refetch);
+  // A browser measures a covered screen's rows as 0 high, and FlashList would never draw new ones.
+  const emptiedUnseen = !useIsFocused() && query.items.length === 0;
 
   const loadMore = async (): Promise<void> => {
     if (!query.hasNextPage || query.isFetchingNextPage) return;
@@ -46,6 +49,7 @@ export function PagedList<Item>({
 
   return (
     <FlashList
+      key={String(emptiedUnseen)}
       data={query.items}
       keyExtractor={keyOf}
       numColumns={columns}

@@ -25,9 +25,14 @@ test('a photo is served upright, scaled down and without its location', async ()
 
   const { body, headers } = await fetchPicture(await newPicture(member, photo));
   const served = await sharp(body).metadata();
-  expect(served).toMatchObject({ format: 'webp', width: 800, height: 1600 });
+  expect(served).toMatchObject({ format: 'webp', width: 1131, height: 2262 });
   expect(served.exif).toBeUndefined();
   expect(headers.get('cache-control')).toContain('immutable');
+});
+
+test('a long screenshot stays wide enough to read', async () => {
+  const screenshot = await canvas(1080, 9000).png().toBuffer();
+  expect(await newPicture(member, screenshot)).toMatchObject({ width: 554, height: 4618 });
 });
 
 test.each(['png', 'webp', 'gif'] as const)(

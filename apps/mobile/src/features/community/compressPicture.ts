@@ -1,4 +1,4 @@
-import { MAX_PICTURE_BASE64_LENGTH, MAX_PICTURE_SIDE_PX } from '@group-savings/core';
+import { MAX_PICTURE_BASE64_LENGTH, storedPictureSize } from '@group-savings/core';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
 const QUALITY = 0.85;
@@ -8,13 +8,10 @@ const SHRINK = 0.75;
 export async function compressPicture(uri: string): Promise<string> {
   const context = ImageManipulator.manipulate(uri);
   let image = await context.renderAsync();
-  for (let side = MAX_PICTURE_SIDE_PX; ; side *= SHRINK) {
-    const scale = side / Math.max(image.width, image.height);
-    if (scale < 1) {
-      context.resize({
-        width: Math.ceil(image.width * scale),
-        height: Math.ceil(image.height * scale),
-      });
+  for (let scale = 1; ; scale = SHRINK) {
+    const size = storedPictureSize(image, scale);
+    if (size.width * size.height < image.width * image.height) {
+      context.resize(size);
       image.release();
       image = await context.renderAsync();
     }

@@ -16,7 +16,6 @@ export const support = {
   sent: 'Sent',
   queued: 'Waiting to send',
   refused: 'This message could not be sent',
-  earlier: 'Show earlier messages',
   replied: 'Support has replied in 1:1 chat.',
   desk: {
     title: 'Members’ chats',

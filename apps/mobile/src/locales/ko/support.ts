@@ -18,7 +18,6 @@ export const support: typeof english = {
   sent: '보냄',
   queued: '전송 대기 중',
   refused: '보낼 수 없는 메시지예요',
-  earlier: '이전 메시지 보기',
   replied: '1:1 채팅에 답변이 도착했어요.',
   desk: {
     title: '회원 문의',

@@ -1,4 +1,4 @@
-import { MAX_PICTURE_BYTES, MAX_PICTURE_SIDE_PX } from '@group-savings/core';
+import { MAX_PICTURE_BYTES, storedPictureSize } from '@group-savings/core';
 import sharp from 'sharp';
 
 import { Refusal } from '../../platform';
@@ -16,9 +16,10 @@ export interface EncodedPicture {
 
 /** Anything that sharp reads, as an upright WebP with none of its metadata. */
 export async function encodePicture(source: Buffer): Promise<EncodedPicture> {
+  const size = storedPictureSize((await sharp(source).metadata()).autoOrient);
   for (const quality of QUALITIES) {
     const { data, info } = await sharp(source, { autoOrient: true, failOn: 'error' })
-      .resize(MAX_PICTURE_SIDE_PX, MAX_PICTURE_SIDE_PX, { fit: 'inside', withoutEnlargement: true })
+      .resize({ ...size, fit: 'fill' })
       .webp({ quality })
       .toBuffer({ resolveWithObject: true });
     if (info.size <= MAX_PICTURE_BYTES)

@@ -5,9 +5,26 @@ import { id, idParams } from '../shapes';
 import type { HintTable, RefusalTable } from '../wording';
 
 export const MAX_PICTURE_BYTES = 1024 * 1024;
-/** A picture is stored no wider or taller than this. */
-export const MAX_PICTURE_SIDE_PX = 1600;
 export const MAX_PICTURE_BASE64_LENGTH = Math.floor(MAX_PICTURE_BYTES / 3) * 4;
+
+const STORED_PIXELS = 1600 * 1600;
+const STORED_SIDE_PX = 8000;
+
+interface Size {
+  width: number;
+  height: number;
+}
+
+/** The size that a picture is stored at. It goes by area, so a long screenshot stays readable. */
+export function storedPictureSize({ width, height }: Size, largestScale = 1): Size {
+  const scale = Math.min(
+    largestScale,
+    Math.sqrt(STORED_PIXELS / (width * height)),
+    STORED_SIDE_PX / Math.max(width, height)
+  );
+  const scaled = (side: number): number => Math.max(1, Math.floor(side * scale));
+  return { width: scaled(width), height: scaled(height) };
+}
 
 const PICTURE_PATH = /^\/pictures\/([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})$/;
 

@@ -4,8 +4,7 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
-import { Button, Loaded, Text } from '@/components';
-import type { Loadable } from '@/components';
+import { Button, Loaded, Skeleton, Text } from '@/components';
 import type { Paged } from '@/hooks';
 import { useDates } from '@/hooks';
 
@@ -49,10 +48,7 @@ function Bubble({ look, body, caption, children }: BubbleProps): ReactNode {
 }
 
 interface Props {
-  history: Loadable<unknown> &
-    Pick<Paged<Page<ChatMessage>>, 'items' | 'hasNextPage' | 'isFetchingNextPage'> & {
-      fetchNextPage: () => unknown;
-    };
+  history: Paged<Page<ChatMessage>>;
   /** The name on the other side's messages. */
   otherName: string;
   asOperator?: boolean;
@@ -113,18 +109,15 @@ export function Conversation({
       data={lines}
       keyExtractor={({ clientId }) => clientId}
       renderItem={renderLine}
+      onEndReached={() =>
+        history.hasNextPage && !history.isFetchingNextPage && history.fetchNextPage()
+      }
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ flexGrow: 1, padding: 16 }}
       ListFooterComponentStyle={{ flexGrow: 1 }}
       ListFooterComponent={
         history.hasNextPage ? (
-          <Button
-            compact
-            variant="text"
-            label={t('support.earlier')}
-            loading={history.isFetchingNextPage}
-            onPress={history.fetchNextPage}
-          />
+          <View>{history.isFetchingNextPage && <Skeleton rows={1} />}</View>
         ) : (
           <View className="gap-4">
             {opening}

@@ -23,7 +23,7 @@ function ClosedNotice(): ReactNode {
   if (hours?.chatOpen !== false) return null;
   const { chatOpensAt } = hours;
   return (
-    <View className="px-4 pt-2">
+    <View className="px-4 py-2">
       <Note icon="clock-outline" title={t('support.closed.title')}>
         {t('support.closed.body', {
           day: dates.dayWithWeekday(chatOpensAt),
