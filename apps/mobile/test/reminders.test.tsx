@@ -60,11 +60,11 @@ test('an unpaid deposit is recalled four times at 09:00 in Korea, until it is pa
   const hoursAway = ({ timestamp }) => Math.round((timestamp - Date.now()) / HOUR_MS);
   expect(mockPhone.scheduled.map(hoursAway)).toEqual([23, 71, 95, 119]);
   expect(mockPhone.scheduled[0]).toMatchObject({
-    title: 'Deposit due on 5 February',
-    body: 'Spring trip: Send ₩100,000 by 23:30 that day.',
+    title: 'Spring trip',
+    body: 'Send ₩100,000 by 23:30 on 5 February. Ignore this if you have sent it.',
     data: { path: '/stages/trip/mine' },
   });
-  expect(mockPhone.scheduled[3].title).toBe('Deposit overdue');
+  expect(mockPhone.scheduled[3].body).toMatch(/^₩100,000 was due on 5 February/);
 
   app.answers.listMyDeposits = page({ ...february, outstanding: 0 });
   await act(() => refreshReads());

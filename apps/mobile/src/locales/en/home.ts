@@ -4,6 +4,7 @@ export const home = {
   thisMonth: 'This month',
   monthPaid: '{{paid}} of this month’s {{total}} is paid',
   afterCredit: 'After {{amount}} of prepaid credit',
+  arrearsFirst: 'This is on top of your arrears, which are paid first',
   nothingAhead: {
     title: 'No deposit is coming up',
     noStage: 'Join a stage, and your next deposit shows here.',

@@ -10,6 +10,11 @@ export const inbox = {
     action: 'Open phone settings',
   },
   channel: 'Deposit reminders',
+  onPhone: {
+    deposit_due: 'Send {{amount}} by 23:30 on {{day}}. Ignore this if you have sent it.',
+    deposit_overdue:
+      '{{amount}} was due on {{day}}. If you have not sent it, late interest is running.',
+  },
   inBrowser: 'In a browser, reminders appear only in the inbox',
   kinds: {
     deposit_due: { title: 'Deposit due on {{day}}', body: 'Send {{amount}} by 23:30 that day.' },

@@ -6,6 +6,7 @@ export const home: typeof english = {
   thisMonth: '이번 달 납입금',
   monthPaid: '이번 달 {{total}} 중 {{paid}}을 냈어요',
   afterCredit: '선납금 {{amount}}을 뺀 금액이에요',
+  arrearsFirst: '미납금과 별도예요. 보낸 돈은 미납금부터 갚아요',
   nothingAhead: {
     title: '예정된 납입이 없어요',
     noStage: '스테이지에 참여하면 다음 납입금이 여기 보여요.',

@@ -12,6 +12,11 @@ export const inbox: typeof english = {
     action: '휴대폰 설정 열기',
   },
   channel: '납입 알림',
+  onPhone: {
+    deposit_due: '{{day}} 23:30까지 {{amount}}을 보내 주세요. 이미 보냈다면 넘어가도 돼요.',
+    deposit_overdue:
+      '{{day}}은 {{amount}} 납입일이었어요. 아직 보내지 않았다면 연체 이자가 붙어요.',
+  },
   inBrowser: '브라우저에서는 알림함에서만 볼 수 있어요',
   kinds: {
     deposit_due: {

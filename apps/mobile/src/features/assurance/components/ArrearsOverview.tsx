@@ -114,7 +114,7 @@ export function ArrearsOverview(): ReactNode {
       title={t('assurance.arrears.title')}
       action={{
         icon: 'help-circle-outline',
-        label: t('myStage.protection'),
+        label: t('stages.detail.protection'),
         onPress: () => router.push('/assurance'),
       }}
       onRefresh={standing.refetch}>

@@ -4,16 +4,19 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Amount, Button, Card, Fact, IconDisc, Progress, Text } from '@/components';
-import { useDates } from '@/hooks';
-import { shareLink } from '@/services/share';
+import { Amount, Button, Card, Fact, IconDisc, Text } from '@/components';
+import { Seats } from '@/features/stages/components/Seats';
+import { usePayoutDayText } from '@/features/stages/hooks/useHolidays';
+import { shareStage } from '@/features/stages/share';
+import { useDates, useToday } from '@/hooks';
 
 export function FormingStage({ stage, mine }: { stage: Stage; mine: Position }): ReactNode {
   const { t } = useTranslation();
   const dates = useDates();
-  const { id, name, months, freePositions, fee } = stage;
+  const today = useToday();
+  const payoutDayText = usePayoutDayText();
+  const { id, freePositions, fee } = stage;
   const recruiting = stage.status === 'recruiting';
-  const filled = t('myStage.waiting.filled', { filled: months - freePositions, months });
 
   return (
     <>
@@ -24,18 +27,15 @@ export function FormingStage({ stage, mine }: { stage: Stage; mine: Position }):
             ? t('myStage.waiting.recruiting', { count: freePositions })
             : t('myStage.waiting.pending_review')}
         </Text>
-        <Progress value={1 - freePositions / months} label={filled} />
-        <Text variant="caption" tone="subtle">
-          {filled}
-        </Text>
+        <Seats stage={stage} today={today} />
         <Text variant="label">
           {t('myStage.waiting.body', { day: dates.day(lastDayToJoin(stage.startMonth)) })}
         </Text>
         {recruiting && (
           <Button
             icon="share-variant-outline"
-            label={t('myStage.waiting.invite')}
-            onPress={() => shareLink(`/stages/${id}`, t('myStage.waiting.invitation', { name }))}
+            label={t('stages.detail.invite')}
+            onPress={() => shareStage(stage)}
           />
         )}
       </Card>
@@ -45,9 +45,9 @@ export function FormingStage({ stage, mine }: { stage: Stage; mine: Position }):
           value={wonText(mine.monthlyDeposit + fee)}
           hint={t('myStage.waiting.firstPaymentHint', { fee: wonText(fee) })}
         />
-        <Fact label={t('myStage.list.monthly')} value={wonText(mine.monthlyDeposit)} />
+        <Fact label={t('stages.monthlyDeposit')} value={wonText(mine.monthlyDeposit)} />
         <Fact
-          label={t('myStage.list.payout.scheduled', { day: dates.fullDay(mine.payoutDay) })}
+          label={t('myStage.list.payout.scheduled', { day: payoutDayText(mine.payoutDay) })}
           value={<Amount value={stage.payout} tone="gain" />}
         />
       </Card>

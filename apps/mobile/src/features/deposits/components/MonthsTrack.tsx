@@ -29,7 +29,7 @@ export function MonthsTrack({ deposits, currentRound, roundsPaidOut }: StageMone
         <Text bold variant="label">
           {roundsPaidOut < months
             ? t('myStage.progress.month', { round: currentRound.round, months })
-            : t('myStage.stageStatus.completed')}
+            : t('stages.status.completed')}
         </Text>
         <Text variant="caption" tone="subtle">
           {t('myStage.progress.paid', { paid: wonText(paid), total: wonText(total) })}

@@ -40,7 +40,7 @@ function StartedStage({ id, money }: { id: string; money: StageMoney }): ReactNo
         />
         <ListRow
           icon="shield-check-outline"
-          title={t('myStage.protection')}
+          title={t('stages.detail.protection')}
           onPress={() => router.push('/assurance')}
         />
       </Card>
@@ -71,7 +71,7 @@ export function MyStage({ id }: { id: string }): ReactNode {
       title={name ?? t('myStage.title')}
       subtitle={
         mine &&
-        `${t(`myStage.stageStatus.${status}`)} · ${t('myStage.position', { position: mine.index, months })}`
+        `${t(`stages.status.${status}`)} · ${t('myStage.position', { position: mine.index, months })}`
       }
       onRefresh={() => refreshReads(['getStage', 'getStageMoney', 'getWallet'])}>
       <Loaded query={stage}>{content}</Loaded>

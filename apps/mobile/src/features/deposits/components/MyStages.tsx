@@ -18,6 +18,7 @@ import {
   Section,
   Text,
 } from '@/components';
+import { usePayoutDayText } from '@/features/stages/hooks/useHolidays';
 import { useDates, usePaged, useRead } from '@/hooks';
 
 import { depositsToPay, isOwedLate, totalOf } from '../figures';
@@ -27,6 +28,7 @@ const isPast = ({ status }: OwnStage): boolean => status === 'completed' || stat
 function StageCard({ stage, schedule }: { stage: OwnStage; schedule: Deposit[] }): ReactNode {
   const { t } = useTranslation();
   const dates = useDates();
+  const payoutDayText = usePayoutDayText();
   const { id, name, months, status, myPosition: mine } = stage;
   const owed = depositsToPay(schedule);
   const [next] = owed;
@@ -42,7 +44,7 @@ function StageCard({ stage, schedule }: { stage: OwnStage; schedule: Deposit[] }
         <View className="flex-1">
           <Text bold>{name}</Text>
           <Text variant="label" tone="subtle">
-            {t(`myStage.stageStatus.${status}`)} · {role}
+            {t(`stages.status.${status}`)} · {role}
           </Text>
         </View>
         <Icon name="chevron-right" />
@@ -51,7 +53,7 @@ function StageCard({ stage, schedule }: { stage: OwnStage; schedule: Deposit[] }
         <>
           <Divider />
           {isForming(status) && (
-            <Fact label={t('myStage.list.monthly')} value={wonText(mine.monthlyDeposit)} />
+            <Fact label={t('stages.monthlyDeposit')} value={wonText(mine.monthlyDeposit)} />
           )}
           {next && (
             <Fact
@@ -68,7 +70,7 @@ function StageCard({ stage, schedule }: { stage: OwnStage; schedule: Deposit[] }
           )}
           <Fact
             label={t(`myStage.list.payout.${mine.payoutStatus}`, {
-              day: dates.fullDay(mine.payoutDay),
+              day: payoutDayText(mine.payoutDay),
             })}
             value={
               <AmountBadge
@@ -90,7 +92,7 @@ export function MyStages(): ReactNode {
   const firstPast = stages.items.find(isPast);
 
   return (
-    <Screen title={t('myStage.list.title')} scroll={false}>
+    <Screen title={t('stages.mine')} scroll={false}>
       <PagedList
         query={stages}
         renderItem={(stage) => {

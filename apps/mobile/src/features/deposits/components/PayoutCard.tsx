@@ -6,16 +6,17 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Amount, Badge, Button, Card, Divider, Fact, Note, Text } from '@/components';
-import { useDates, useRead } from '@/hooks';
+import { useHolidays } from '@/features/stages/hooks/useHolidays';
+import { useDates } from '@/hooks';
 
 import { PAYOUT_TONE } from '../statusLook';
 
 export function PayoutCard({ payout, arrears }: StageMoney): ReactNode {
   const { t } = useTranslation();
   const dates = useDates();
-  const provisionalFrom = useRead('getHolidays').data?.provisionalFrom;
+  const { isProvisional } = useHolidays();
   const { amount, day, status, holdReason, heldAmount, setAgainstArrears, paidAt } = payout;
-  const isExpected = status === 'scheduled' && provisionalFrom && day >= provisionalFrom;
+  const isExpected = status === 'scheduled' && isProvisional(day);
   const repay = { label: t('myStage.payout.repay'), onPress: () => router.push('/arrears') };
 
   return (

@@ -31,7 +31,7 @@ export function Working({ deposits }: { deposits: readonly Deposit[] }): ReactNo
       {deposits.map(({ id, round, amount }) => (
         <Fact key={id} label={t('myStage.deposit.amount', { round })} value={wonText(amount)} />
       ))}
-      {fee > 0 && <Fact label={t('myStage.deposit.fee')} value={wonText(fee)} />}
+      {fee > 0 && <Fact label={t('stages.fee')} value={wonText(fee)} />}
       {charged.length > 0 && (
         <Fact
           label={t('myStage.deposit.interest')}

@@ -49,6 +49,11 @@ function Due({ home, next: { dueOn, outstanding, stageIds } }: DueProps): ReactN
           {t('home.afterCredit', { amount: wonText(fromCredit) })}
         </Text>
       )}
+      {home.arrears > 0 && (
+        <Text variant="label" tone="late">
+          {t('home.arrearsFirst')}
+        </Text>
+      )}
       {total > 0 && (
         <View className="gap-1.5 pt-2">
           <Progress value={paid / total} label={t('home.thisMonth')} />

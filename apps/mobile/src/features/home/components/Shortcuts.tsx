@@ -1,15 +1,11 @@
+import { AUDIENCES } from '@group-savings/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Card, Icon, IconDisc, Section, Text } from '@/components';
-
-const GOALS = [
-  { audience: 'quick', icon: 'lightning-bolt', tone: 'owed' },
-  { audience: 'plan', icon: 'calendar-month', tone: 'brand' },
-  { audience: 'returns', icon: 'trending-up', tone: 'gain' },
-] as const;
+import { Card, IconDisc, Section, ShortcutRow, Text } from '@/components';
+import { AUDIENCE_LOOK } from '@/features/stages/audiences';
 
 const PLACES = [
   { name: 'create', icon: 'plus-circle-outline', path: '/stages/new' },
@@ -23,32 +19,23 @@ export function Shortcuts(): ReactNode {
   return (
     <Section title={t('home.findStage')}>
       <View className="flex-row gap-2">
-        {GOALS.map(({ audience, icon, tone }) => (
+        {AUDIENCES.map((audience) => (
           <Card
             key={audience}
             flush
             label={t(`home.goals.${audience}`)}
             onPress={() => router.navigate(`/stages?audience=${audience}`)}
             className="flex-1 items-center gap-2 px-2 py-4">
-            <IconDisc name={icon} tone={tone} />
+            <IconDisc name={AUDIENCE_LOOK[audience].icon} tone={AUDIENCE_LOOK[audience].tone} />
             <Text bold variant="label" className="text-center">
               {t(`home.goals.${audience}`)}
             </Text>
           </Card>
         ))}
       </View>
-      <Card flush className="flex-row flex-wrap">
-        {PLACES.map(({ name, icon, path }) => (
-          <Pressable
-            key={name}
-            role="button"
-            onPress={() => router.push(path)}
-            className="min-w-[25%] grow items-center gap-1 px-2 py-3 active:bg-well">
-            <Icon name={icon} tone="brand" size={24} />
-            <Text variant="caption">{t(`home.places.${name}`)}</Text>
-          </Pressable>
-        ))}
-      </Card>
+      <ShortcutRow
+        shortcuts={PLACES.map((place) => ({ ...place, label: t(`home.places.${place.name}`) }))}
+      />
     </Section>
   );
 }

@@ -10,7 +10,7 @@ export function StageStrip({ stages }: Pick<HomeView, 'stages'>): ReactNode {
   const { t } = useTranslation();
   return (
     <Section
-      title={t('myStage.list.title')}
+      title={t('stages.mine')}
       action={{ label: t('common.seeAll'), onPress: () => router.push('/stages/mine') }}>
       <ScrollView horizontal showsHorizontalScrollIndicator={false} className="-mx-4">
         <View className="flex-row gap-2 px-4">
@@ -28,7 +28,7 @@ export function StageStrip({ stages }: Pick<HomeView, 'stages'>): ReactNode {
                 {name}
               </Text>
               <Text variant="caption" tone="subtle" className="text-center">
-                {t(`myStage.stageStatus.${status}`)}
+                {t(`stages.status.${status}`)}
               </Text>
             </Pressable>
           ))}

@@ -26,15 +26,13 @@ export function useReminders(): void {
     // The business clock may differ from the phone's.
     const driftMs = Date.now() - now.getTime();
     void scheduleOnly(
-      plan.map(({ atMs, kind, stageId, stageName, amount, dueOn }) => {
-        const facts = { amount: wonText(amount), day: dates.day(dueOn) };
-        return {
-          date: atMs + driftMs,
-          title: t(`inbox.kinds.${kind}.title`, facts),
-          body: `${stageName}: ${t(`inbox.kinds.${kind}.body`, facts)}`,
-          path: `/stages/${stageId}/mine`,
-        };
-      })
+      plan.map(({ atMs, kind, stageId, stageName, amount, dueOn }) => ({
+        date: atMs + driftMs,
+        title: stageName,
+        // Worded with care: a closed app cannot know that the money has been sent since.
+        body: t(`inbox.onPhone.${kind}`, { amount: wonText(amount), day: dates.day(dueOn) }),
+        path: `/stages/${stageId}/mine`,
+      }))
     );
   });
 
