@@ -49,7 +49,12 @@ export function checkoutForm(
     .refine(
       ({ pointsUsed, payWith }) =>
         !isBelowCardMinimum(splitPayment(total, pointsUsed, payWith).cardAmount),
-      { error: 'below_card_minimum', path: ['pointsUsed'] }
+      {
+        error: 'below_card_minimum',
+        path: ['pointsUsed'],
+        // Also while the card's own fields are still empty.
+        when: ({ issues }) => issues.every(({ path }) => path?.[0] !== 'pointsUsed'),
+      }
     );
   const completed = (typed: TypedCheckout): z.input<typeof checked> => ({
     ...typed,

@@ -5,6 +5,7 @@ export const shop: typeof english = {
   todaysDeal: '오늘의 특가',
   allProducts: '전체 상품',
   membersOnly: '회원 전용',
+  members: '회원 전용',
   freeShipping: '무료배송',
   alwaysFree: '하나만 사도 언제나 무료배송',
   soldOut: '품절',
@@ -126,7 +127,7 @@ export const shop: typeof english = {
     },
     refunded: { title: '환불된 주문이에요', body: '결제한 금액은 모두 돌려드려요.' },
   },
-  orders: { title: '주문 내역', andMore: '{{name}} 외 {{others}}건' },
+  orders: { title: '주문 내역', andMore: '{{name}} 외\u00A0{{others}}건' },
   order: {
     title: '주문 상세',
     placed: '주문 번호 {{number}} · {{day}}',

@@ -1,5 +1,6 @@
 import { MIN_CARD_WON, usablePoints, wonText } from '@group-savings/core';
 import type { ReactNode } from 'react';
+import { useEffect } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -48,12 +49,14 @@ export function DeliveryFields(): ReactNode {
 
 export function PointsField({ total, balance }: { total: number; balance: number }): ReactNode {
   const { t } = useTranslation();
-  const { control, setValue } = useFormContext<TypedCheckout>();
-  const usable = usablePoints(total, balance, useWatch({ control, name: 'payWith' }));
+  const { control, setValue, trigger } = useFormContext<TypedCheckout>();
+  const payWith = useWatch({ control, name: 'payWith' });
+  const usable = usablePoints(total, balance, payWith);
   const keptForCard = usable < Math.min(total, balance);
   // Checked as it is typed, since the totals follow it.
   const setPoints = (typed: string): void =>
     setValue('pointsUsed', typed.replaceAll(',', ''), { shouldValidate: true, shouldDirty: true });
+  useEffect(() => void trigger('pointsUsed'), [trigger, payWith, total, balance]);
 
   return (
     <Card>

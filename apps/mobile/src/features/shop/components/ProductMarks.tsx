@@ -5,9 +5,14 @@ import { Badge } from '@/components';
 
 const FEW_LEFT = 10;
 
-export function MembersBadge({ locked }: { locked: boolean }): ReactNode {
+export function MembersBadge({ locked, short }: { locked: boolean; short?: boolean }): ReactNode {
   const { t } = useTranslation();
-  return <Badge icon={locked ? 'lock' : 'crown'} label={t('shop.membersOnly')} />;
+  return (
+    <Badge
+      icon={locked ? 'lock' : 'crown'}
+      label={t(short ? 'shop.members' : 'shop.membersOnly')}
+    />
+  );
 }
 
 /** Draws nothing while there is plenty. */

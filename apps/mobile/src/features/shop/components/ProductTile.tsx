@@ -18,7 +18,6 @@ interface Props {
 export function ProductTile({ product, unverified }: Props): ReactNode {
   const { t } = useTranslation();
   const { id, name, images, stock, memberOnly } = product;
-  const locked = memberOnly && unverified;
   return (
     <Card
       flush
@@ -26,7 +25,7 @@ export function ProductTile({ product, unverified }: Props): ReactNode {
       onPress={() => router.push(`/shop/products/${id}`, { withAnchor: true })}>
       <ProductPicture
         path={images[0]}
-        className={`aspect-[5/4] ${locked || stock === 0 ? 'opacity-50' : 'opacity-100'}`}
+        className={`aspect-[5/4] ${stock === 0 ? 'opacity-50' : 'opacity-100'}`}
       />
       <View className="grow gap-0.5 p-3">
         <Text variant="label" numberOfLines={2} className="grow">
@@ -41,7 +40,7 @@ export function ProductTile({ product, unverified }: Props): ReactNode {
         </View>
       </View>
       <View className="absolute left-2 right-2 top-2 gap-1">
-        {memberOnly && <MembersBadge locked={locked} />}
+        {memberOnly && <MembersBadge short locked={unverified} />}
         <StockBadge stock={stock} />
       </View>
     </Card>
