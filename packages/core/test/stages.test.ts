@@ -3,15 +3,18 @@ import { describe, expect, it } from 'vitest';
 
 import {
   assuranceFee,
+  audienceRank,
   AUDIENCES,
   bestByBudget,
   defaultStartMonth,
+  depositFloor,
   depositTable,
   exposureOf,
   monthlyDeposits,
   openStartMonths,
   payoutDates,
   recruitingCloseDay,
+  returnsRankFloor,
   sum,
   trueRates,
   trueRateText,
@@ -63,6 +66,18 @@ describe('the deposit table', () => {
       expect(deposits).toEqual(deposits.map((_, before) => exactDeposit(stage, before + 1)));
     };
     fc.assert(fc.property(anyStage, holds), SEEDED);
+  });
+
+  it('stays above the floors by which lists skip stages', () => {
+    const holds = (stage) =>
+      depositTable(stage).every(
+        (row) =>
+          row.monthlyDeposit >= depositFloor(stage.payout, stage.months) &&
+          (row.audience !== 'returns' ||
+            audienceRank(stage, row) > returnsRankFloor(stage.annualRateBp / 10_000))
+      );
+    const examples = [[{ months: 24, payout: 100_000, annualRateBp: 1500 }]];
+    fc.assert(fc.property(anyStage, holds), { ...SEEDED, examples });
   });
 
   it('takes the fee off each net result', () => {

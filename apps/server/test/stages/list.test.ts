@@ -105,6 +105,8 @@ it.each([
   [{ maxMonths: 3, maxMonthlyDeposit: 999_000_000_000 }, ['Short']],
   [{ minMonths: 6, maxMonths: 9 }, ['Level', 'Rainy Day']],
   [{ minRate: 0.03, maxRate: 0.06 }, ['Rainy Day', '여행 자금']],
+  [{ audience: 'returns', maxRate: 0.06 }, ['여행 자금']],
+  [{ minPayout: 9_600_000, maxMonthlyDeposit: 347_500 }, [TERMS[2].name]],
   [{ maxRate: 0 }, ['Level']],
   [{ maxMonthlyDeposit: 97_750 }, ['여행 자금']],
   [{ search: ' NYDA ' }, ['Rainy Day']],
@@ -115,6 +117,18 @@ it.each([
   [{ search: 'a | b:*' }, []],
 ])('filters by %j', async (query, expected) => {
   expect(await names(query)).toEqual(expected);
+});
+
+it('pages through the matches of a search', async () => {
+  const query = { search: 'n', limit: 1 };
+  const first = await server.operator.call('listStages', { query });
+  const next = await server.operator.call('listStages', {
+    query: { ...query, cursor: first.nextCursor },
+  });
+  expect([first, next]).toMatchObject([
+    { items: [{ name: TERMS[2].name }] },
+    { items: [{ name: 'Rainy Day' }], nextCursor: null },
+  ]);
 });
 
 it('follows positions as they are taken and left', async () => {

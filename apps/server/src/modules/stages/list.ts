@@ -1,12 +1,12 @@
-import { STAGE_PAYOUT_WON, toBasisPoints } from '@group-savings/core';
 import type { Day, ListedStage, Page, StageListQuery } from '@group-savings/core';
-import { and, gte, lte, sql } from 'drizzle-orm';
-import type { Column, SQL } from 'drizzle-orm';
+import { and, sql } from 'drizzle-orm';
+import type { SQL } from 'drizzle-orm';
 import * as z from 'zod';
 
 import { gathered, nameQuery, readCursor, rowsOf, statement, toPage } from '../../platform';
 import type { Queries } from '../../platform';
 
+import { figureFilters } from './filters';
 import { stageOffers } from './tables';
 
 interface OfferRow {
@@ -21,15 +21,24 @@ type Place = Record<'audience' | 'rank' | 'serial', unknown>;
 const cursorShape = z.tuple([z.number(), z.int()]);
 const BEFORE_ALL = [-Number.MAX_VALUE, 0] as const;
 
+/** How many offers a search looks through in order, for each row of its page. */
+const SEARCH_REACH = 30;
+
+function offersAfter({ audience, rank, serial }: Place, filters = sql`true`): SQL {
+  return sql`select * from ${stageOffers}
+    where audience = ${audience} and (rank, stage_serial) > (${rank}, ${serial}) and ${filters}`;
+}
+
+function firstOf(offers: SQL, count: number): SQL {
+  return sql`(${offers} order by rank, stage_serial limit ${sql.raw(String(count))}) as offer`;
+}
+
 // The payout day is read afresh, since a new holiday can move it.
-function pageSql({ audience, rank, serial }: Place, limit: number, filters = sql`true`): SQL {
+function pageSql(offers: SQL, limit: number): SQL {
   return sql`
     select rank, stage_serial as serial, listing,
       (select payout_day::text from positions where id = position_id) as "payoutDay"
-    from ${stageOffers}
-    where audience = ${audience} and (rank, stage_serial) > (${rank}, ${serial}) and ${filters}
-    order by rank, stage_serial
-    limit ${sql.raw(String(limit + 1))}`;
+    from ${firstOf(offers, limit + 1)} order by rank, stage_serial`;
 }
 
 const unfilteredPages = new Map<number, (queries: Queries, place: Place) => Promise<OfferRow[]>>();
@@ -39,44 +48,35 @@ function unfilteredPage(queries: Queries, place: Place, limit: number): Promise<
   let read = unfilteredPages.get(limit);
   if (!read) {
     const [audience, rank, serial] = ['audience', 'rank', 'serial'].map(sql.placeholder);
-    read = statement<OfferRow, Place>(pageSql({ audience, rank, serial }, limit));
+    read = statement<OfferRow, Place>(pageSql(offersAfter({ audience, rank, serial }), limit));
     unfilteredPages.set(limit, read);
   }
   return read(queries, place);
 }
 
-function filtersOf(query: StageListQuery): SQL | undefined {
-  // Kept within the columns' range. No payout or deposit is larger, so the answer is the same.
-  const asPayout = (won: number): number => Math.min(won, STAGE_PAYOUT_WON.max + 1);
-  const asBudget = (won: number): number => Math.min(won, STAGE_PAYOUT_WON.max);
-  const bound = (
-    compare: typeof gte,
-    column: Column,
-    value: number | undefined,
-    stored: (value: number) => number = Number
-  ): SQL | undefined => (value === undefined ? undefined : compare(column, stored(value)));
+async function offerRows(
+  queries: Queries,
+  place: Place,
+  query: StageListQuery
+): Promise<OfferRow[]> {
+  const { limit, search } = query;
+  const figures = figureFilters(query);
+  if (!figures && !search) return unfilteredPage(queries, place, limit);
+  // The best index for a filter depends on its values, so these pages are planned one by one.
+  const read = (offers: SQL): Promise<OfferRow[]> => rowsOf(queries, pageSql(offers, limit));
+  if (!search) return read(offersAfter(place, figures));
 
-  return and(
-    bound(lte, stageOffers.minBudget, query.maxMonthlyDeposit, asBudget),
-    bound(gte, stageOffers.maxBudget, query.maxMonthlyDeposit, asBudget),
-    bound(gte, stageOffers.payout, query.minPayout, asPayout),
-    bound(lte, stageOffers.payout, query.maxPayout, asPayout),
-    bound(gte, stageOffers.months, query.minMonths),
-    bound(lte, stageOffers.months, query.maxMonths),
-    bound(gte, stageOffers.annualRateBp, query.minRate, toBasisPoints),
-    bound(lte, stageOffers.annualRateBp, query.maxRate, toBasisPoints),
-    query.search ? sql`name_endings @@ ${nameQuery(query.search)}::tsquery` : undefined
-  );
+  // The name index gives every match, unsorted. A common word fills its page sooner without it.
+  const named = sql`name_endings @@ ${nameQuery(search)}::tsquery`;
+  const nearest = firstOf(offersAfter(place, figures), limit * SEARCH_REACH);
+  const near = await read(sql`select * from ${nearest} where ${named}`);
+  return near.length > limit ? near : read(offersAfter(place, and(figures, named)));
 }
 
 async function listStages(queries: Queries, query: StageListQuery): Promise<Page<ListedStage>> {
   const [rank, serial] = readCursor(query, cursorShape) ?? BEFORE_ALL;
   const place = { audience: query.audience ?? 'all', rank, serial };
-  const filters = filtersOf(query);
-  // The best index for a filter depends on its values, so those pages are planned one by one.
-  const rows = await (filters
-    ? rowsOf<OfferRow>(queries, pageSql(place, query.limit, filters))
-    : unfilteredPage(queries, place, query.limit));
+  const rows = await offerRows(queries, place, query);
   const page = toPage(rows, query, (row) => [row.rank, row.serial]);
   const items = page.items.map(({ listing, payoutDay }) => {
     if (listing.bestPosition) listing.bestPosition.payoutDay = payoutDay;

@@ -33,6 +33,11 @@ export function audienceRank(stage: RankedStage, position: Candidate): number {
   }
 }
 
+/** No returns position ranks better at this yearly rate: its money waits half the term at most. */
+export function returnsRankFloor(annualRate: number): number {
+  return -annualRate / 24;
+}
+
 /**
  * The free positions that are an audience's best at some monthly budget: the best of all first,
  * then each one that takes over when the one before it costs too much.

@@ -6,7 +6,7 @@ import { audienceOf } from './audiences';
 import type { Audience } from './audiences';
 import { dueOnFor } from './dates';
 import type { StageDates } from './dates';
-import { ASSURANCE_FEE_BP } from './limits';
+import { ASSURANCE_FEE_BP, MAX_ANNUAL_RATE_BP } from './limits';
 
 export interface StageFigures {
   months: number;
@@ -41,6 +41,12 @@ export function monthlyDeposits({ months, payout, annualRateBp }: StageFigures):
     return Math.floor((payout * share + divisor / 2) / divisor);
   });
   return [...allButLast, payout - sum(allButLast)];
+}
+
+/** No deposit is below this, at any rate, for this payout or more over these months or fewer. */
+export function depositFloor(payout: number, months: number): number {
+  const mostEarned = ((MAX_ANNUAL_RATE_BP / BASIS_POINTS) * months) / 24;
+  return Math.floor((payout / months) * (1 - mostEarned));
 }
 
 export function tableRow(
