@@ -610,7 +610,8 @@ CREATE INDEX "deposits_member_id_due_on_ordinal_index" ON "deposits" USING btree
 CREATE INDEX "deposits_due_on_ordinal_index" ON "deposits" USING btree ("due_on","ordinal");--> statement-breakpoint
 CREATE INDEX "deposits_unpaid_by_member" ON "deposits" USING btree ("member_id","due_on") WHERE "deposits"."received_at" is null;--> statement-breakpoint
 CREATE INDEX "deposits_unpaid_by_day" ON "deposits" USING btree ("due_on","ordinal") WHERE "deposits"."received_at" is null;--> statement-breakpoint
-CREATE INDEX "deposits_confirms_at_index" ON "deposits" USING btree ("confirms_at") WHERE "deposits"."confirms_at" is not null;--> statement-breakpoint
+CREATE INDEX "deposits_covered" ON "deposits" USING btree ("due_on","ordinal") WHERE received_at is null and covered_at is not null;--> statement-breakpoint
+CREATE INDEX "deposits_confirms_at_due_on_ordinal_index" ON "deposits" USING btree ("confirms_at","due_on","ordinal") WHERE "deposits"."confirms_at" is not null;--> statement-breakpoint
 CREATE INDEX "payments_member_id_index" ON "payments" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "payments_confirms_at_index" ON "payments" USING btree ("confirms_at");--> statement-breakpoint
 CREATE INDEX "notices_unread" ON "notices" USING btree ("user_id") WHERE not read;--> statement-breakpoint

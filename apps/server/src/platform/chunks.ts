@@ -1,7 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 
 import { and, eq, notInArray } from 'drizzle-orm';
-import pLimit from 'p-limit';
 
 import type { Tx } from './database';
 import { describeError } from './log';
@@ -9,8 +8,6 @@ import type { Platform } from './platform';
 import { jobFaults } from './tables';
 
 const DEFAULT_CHUNK_SIZE = 1000;
-/** On PostgreSQL. The embedded database has one connection. */
-const CHUNKS_AT_ONCE = 4;
 
 /** Logs a job's failure and keeps it for the operator to see. */
 export async function reportFault(
@@ -35,8 +32,8 @@ interface ChunkedJob {
 }
 
 /**
- * Works through records, a chunk to a transaction. A failing chunk is halved until the faulty
- * record is found, which is reported and left for the next run.
+ * Works through records, a chunk to a transaction, in no fixed order. A failing chunk is halved
+ * until the faulty record is found, which is reported and left for the next run.
  */
 export async function inChunks(
   platform: Platform,
@@ -57,11 +54,14 @@ export async function inChunks(
       await reportFault(platform, job, chunk.join(), error);
     }
   }
-  const chunks = Array.from({ length: Math.ceil(ids.length / chunkSize) }, (_, place) =>
-    ids.slice(place * chunkSize, (place + 1) * chunkSize)
-  );
-  const inTurn = pLimit(platform.settings.DATABASE_URL ? CHUNKS_AT_ONCE : 1);
-  await Promise.all(chunks.map((chunk) => inTurn(attempt, chunk))).finally(inTurn.clearQueue);
+  let taken = 0;
+  async function workThrough(): Promise<void> {
+    while (taken < ids.length) await attempt(ids.slice(taken, (taken += chunkSize)));
+  }
+  const workers = Array.from({ length: platform.database.jobConnections }, workThrough);
+  // None may still be working when a failure releases the job's lock.
+  await Promise.allSettled(workers);
+  await Promise.all(workers);
   const mended = and(eq(jobFaults.job, job), notInArray(jobFaults.subject, faulty));
   await platform.db.delete(jobFaults).where(mended);
 }

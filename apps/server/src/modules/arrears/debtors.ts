@@ -9,28 +9,36 @@ import { readCursor, rowsOf, toPage } from '../../platform';
 import type { Queries } from '../../platform';
 import { arrearsSql, koreanDaySql, outstandingSql } from '../deposits';
 
-function debtsSql(today: Day): SQL {
-  return sql`(
-    select member_id, ordinal, due_on, ${outstandingSql(today)} as amount from deposits deposit
-    where received_at is null and due_on < ${today}::date
-    union all
-    select member_id, ordinal, ${koreanDaySql(sql`made_at`)}, shortfall from credit_refunds
-    where shortfall > 0)`;
+function kindsOfDebt(today: Day): SQL[] {
+  return [
+    sql`(select member_id, due_on, ordinal, ${outstandingSql(today)} as amount from deposits deposit
+      where received_at is null and due_on < ${today}::date)`,
+    sql`(select member_id, ${koreanDaySql(sql`made_at`)} as due_on, ordinal, shortfall as amount
+      from credit_refunds where shortfall > 0)`,
+  ];
 }
 
+const together = (parts: SQL[]): SQL => sql`(${sql.join(parts, sql` union all `)})`;
+const debtsSql = (today: Day): SQL => together(kindsOfDebt(today));
+
+/** Walks the debts from the oldest, keeping each member's first, until the page is full. */
 export async function debtorPage(db: Queries, page: PageQuery, today: Day): Promise<Page<Debtor>> {
   const after = readCursor(page, z.tuple([day, z.int()]));
-  const rows = await rowsOf<Debtor & { ordinal: number }>(
-    db,
-    sql`select member_id as "memberId", nickname, ordinal, due_on as "oldestDueOn",
-        ${today}::date - due_on as "daysLate", ${arrearsSql(sql`users.id`, today)} as arrears
-      from (
-        select member_id, ordinal, due_on from ${debtsSql(today)} debt
-        where ordinal = (select own.ordinal from ${debtsSql(today)} own
+  const onePage = sql`order by due_on, ordinal limit ${page.limit + 1}`;
+  const firstDebts = kindsOfDebt(today).map(
+    (debts) => sql`(
+      select member_id, due_on, ordinal from ${debts} debt
+      where (select own.ordinal = debt.ordinal from ${debtsSql(today)} own
           where own.member_id = debt.member_id order by own.due_on, own.ordinal limit 1)
         ${after && sql`and (due_on, ordinal) > ${after}`}
-        order by due_on, ordinal limit ${page.limit + 1}
-      ) oldest join users on users.id = member_id order by due_on, ordinal`
+      ${onePage})`
+  );
+  const rows = await rowsOf<Debtor & { ordinal: number }>(
+    db,
+    sql`select member_id as "memberId", nickname, due_on as "oldestDueOn", ordinal,
+        ${today}::date - due_on as "daysLate", ${arrearsSql(sql`users.id`, today)} as arrears
+      from (select * from ${together(firstDebts)} debt ${onePage}) debtor
+      join users on users.id = member_id order by due_on, ordinal`
   );
   return toPage(rows, page, ({ oldestDueOn, ordinal }) => [oldestDueOn, ordinal]);
 }

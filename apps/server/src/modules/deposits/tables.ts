@@ -61,7 +61,10 @@ export const deposits = pgTable(
       .on(table.memberId, table.dueOn)
       .where(isNull(table.receivedAt)),
     index('deposits_unpaid_by_day').on(table.dueOn, table.ordinal).where(isNull(table.receivedAt)),
-    index().on(table.confirmsAt).where(isNotNull(table.confirmsAt)),
+    index('deposits_covered')
+      .on(table.dueOn, table.ordinal)
+      .where(sql`received_at is null and covered_at is not null`),
+    index().on(table.confirmsAt, table.dueOn, table.ordinal).where(isNotNull(table.confirmsAt)),
   ]
 );
 

@@ -6,27 +6,27 @@ import {
   monthOf,
   outstandingOn,
 } from '@group-savings/core';
-import type { DepositStatus } from '@group-savings/core';
+import type { Day, DepositStatus } from '@group-savings/core';
 import type { MemberDeposit } from '@group-savings/core/operator';
-import { and, eq, getTableColumns, gt, gte, isNotNull, isNull, lt, lte } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, gte, isNotNull, isNull, lt, lte, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 
-import { found } from '../../platform';
+import { found, rowsOf, statement } from '../../platform';
 import type { Answer, Queries, Tx } from '../../platform';
 import { lockMembers } from '../accounts';
-import { users } from '../accounts/tables';
-import { stages } from '../stages/tables';
 
+import { idList } from './ids';
 import { deposits } from './tables';
 
 type DepositRow = typeof deposits.$inferSelect;
+type NamedRow = DepositRow & Pick<MemberDeposit, 'stageName' | 'nickname'>;
 export type DepositView = DepositRow & Answer<MemberDeposit>;
 
 /** A status is read off the clock, so midnight changes it without a write. */
-function statusOf(deposit: DepositRow, now: Date): DepositStatus {
+function statusOf(deposit: DepositRow, now: Date, today: Day): DepositStatus {
   if (deposit.receivedAt) return deposit.confirmsAt! > now ? 'pending' : 'confirmed';
   if (deposit.coveredAt) return 'covered';
-  return deposit.dueOn < koreanDay(now) ? 'overdue' : 'due';
+  return deposit.dueOn < today ? 'overdue' : 'due';
 }
 
 export function hasStatus(status: DepositStatus, now: Date): SQL | undefined {
@@ -41,26 +41,11 @@ export function hasStatus(status: DepositStatus, now: Date): SQL | undefined {
   }[status];
 }
 
-/** In due order, which is the order in which money reaches them. */
-export async function readDeposits(
-  queries: Queries,
-  which: SQL | undefined,
-  now: Date,
-  limit = Number.MAX_SAFE_INTEGER
-): Promise<DepositView[]> {
-  const rows = await queries
-    .select({ ...getTableColumns(deposits), stageName: stages.name, nickname: users.nickname })
-    .from(deposits)
-    .innerJoin(stages, eq(stages.id, deposits.stageId))
-    .innerJoin(users, eq(users.id, deposits.memberId))
-    .where(which)
-    .orderBy(deposits.dueOn, deposits.ordinal)
-    .limit(limit);
+function viewsOf(rows: NamedRow[], now: Date): DepositView[] {
   const today = koreanDay(now);
   return rows.map((row) => {
-    const status = statusOf(row, now);
-    return {
-      ...row,
+    const status = statusOf(row, now, today);
+    return Object.assign(row, {
       status,
       month: monthOf(row.dueOn),
       dueAt: dueTime(row.dueOn),
@@ -69,8 +54,47 @@ export async function readDeposits(
       outstanding: outstandingOn(row, today),
       confirmsAt: status === 'pending' ? row.confirmsAt : null,
       confirmedAt: status === 'confirmed' ? row.confirmsAt : null,
-    };
+    });
   });
+}
+
+const ownColumns = Object.entries(getTableColumns(deposits)).map(
+  ([name, column]) => sql`${column} as ${sql.identifier(name)}`
+);
+
+/** The order in which money reaches deposits. */
+export const DUE_ORDER = sql`due_on, ordinal`;
+
+function selection(which: SQL = sql`true`, order: SQL = DUE_ORDER): SQL {
+  return sql`
+    select ${sql.join(ownColumns, sql`, `)},
+      (select name from stages where stages.id = stage_id) as "stageName",
+      (select nickname from users where users.id = member_id) as nickname
+    from deposits where ${which} order by ${order}`;
+}
+
+export async function readDeposits(
+  queries: Queries,
+  which: SQL | undefined,
+  now: Date,
+  { order, limit = null }: { order?: SQL; limit?: number | null } = {}
+): Promise<DepositView[]> {
+  return viewsOf(await rowsOf(queries, sql`${selection(which, order)} limit ${limit}`), now);
+}
+
+const readSchedules = statement<NamedRow>(selection(sql`member_id = any(${idList('memberIds')})`));
+
+/** Every deposit of each of these members. */
+export async function schedulesOf(
+  queries: Queries,
+  memberIds: string[],
+  now: Date
+): Promise<Map<string, DepositView[]>> {
+  const schedules = new Map(memberIds.map((id) => [id, [] as DepositView[]]));
+  for (const deposit of viewsOf(await readSchedules(queries, { memberIds }), now)) {
+    schedules.get(deposit.memberId)?.push(deposit);
+  }
+  return schedules;
 }
 
 export async function readDeposit(queries: Queries, id: string, now: Date): Promise<DepositView> {

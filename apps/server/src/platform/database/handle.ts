@@ -9,6 +9,8 @@ export const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 /** What the embedded database and a PostgreSQL server each provide. */
 export interface Database {
   db: Queries;
+  /** How many transactions a job may have open at once without holding up requests. */
+  jobConnections: number;
   migrate(): Promise<void>;
   /** Waits until no other work of this name runs, in any process. */
   exclusive<Result>(name: string, work: () => Promise<Result>): Promise<Result>;

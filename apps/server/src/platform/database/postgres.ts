@@ -11,6 +11,7 @@ import type { Database } from './handle';
 import { namedQueues } from './queues';
 
 const RECONNECT_MS = 500;
+const MAX_JOB_CONNECTIONS = 4;
 
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
@@ -44,6 +45,7 @@ export function openPostgres(settings: Settings, log: Logger): Database {
 
   return {
     db,
+    jobConnections: Math.min(MAX_JOB_CONNECTIONS, Math.floor(settings.DATABASE_CONNECTIONS / 5)),
     listen,
     migrate: () => migrate(db, { migrationsFolder: MIGRATIONS_FOLDER }),
     exclusive: (name, work) =>

@@ -19,9 +19,10 @@ function lexeme(characters: string[]): string {
 
 /** As a `tsvector`. */
 export function nameEndings(name: string): string {
-  return letters(name)
-    .map((_, start, all) => lexeme(all.slice(start)))
-    .join(' ');
+  const endings = letters(name).map((_, start, all) => all.slice(start));
+  // Words find nothing that endings do not, but they show the planner which searches are common.
+  const words = name.split(/\s/).map(letters);
+  return [...endings, ...words.filter((word) => word.length > 0)].map(lexeme).join(' ');
 }
 
 /** A `tsquery` for names that hold this text anywhere. */
