@@ -3,7 +3,7 @@ import type { Locator, Page } from '@playwright/test';
 
 import type { Actor } from '../../apps/server/test/support/actors';
 
-import { button } from './app';
+import { button, seen } from './app';
 
 export const DESK = { width: 1280, height: 900 };
 
@@ -39,4 +39,14 @@ export async function carryOut(
     await form.getByLabel(new RegExp(`^${label}`)).fill(value);
   await form.locator('[type=submit]').click();
   await expect(form).toBeHidden();
+}
+
+export function follow(page: Page, link: string) {
+  return page.getByRole('link', { name: link, exact: true }).click();
+}
+
+/** Opens a screen of the app that is signed in on this page, and waits for some text on it. */
+export async function showsAt(phone: Page, path: string, text: string | RegExp) {
+  await phone.goto(new URL(`/app${path}`, phone.url()).href);
+  await expect(seen(phone, text).first()).toBeVisible();
 }

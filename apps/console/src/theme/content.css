@@ -125,6 +125,7 @@ time {
 
 .facts > div {
   display: flex;
+  align-items: baseline;
   justify-content: space-between;
   gap: 16px;
   padding: 8px 0;
@@ -167,6 +168,9 @@ th {
 td {
   max-width: 420px;
   border-top: 1px solid var(--line);
+}
+td > .row.end {
+  flex-wrap: nowrap;
 }
 :is(th, td).end {
   text-align: right;

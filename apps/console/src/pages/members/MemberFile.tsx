@@ -43,7 +43,12 @@ function Profile(member: Member): ReactNode {
   return (
     <Card
       title={member.nickname || t('members.standing.deleted')}
-      action={<Suspension key={member.status} {...member} />}>
+      action={
+        <>
+          <a href={`#/orders?userId=${member.id}`}>{t('frame.pages.orders')}</a>
+          <Suspension key={member.status} {...member} />
+        </>
+      }>
       <Facts>
         <Fact label={t('common.status')}>
           <AccountBadge {...member} />
