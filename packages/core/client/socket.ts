@@ -1,5 +1,5 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useRef } from 'react';
 import { create } from 'zustand';
 import type { StoreApi, UseBoundStore } from 'zustand';
 
@@ -57,8 +57,9 @@ export function createSocket({
   }
 
   const useSocketEvent: Listen<void> = (event, handle) => {
-    const onEvent = useEffectEvent(handle);
-    useEffect(() => onSocketEvent(event, (data) => onEvent(data)), [event]);
+    const latest = useRef(handle);
+    useEffect(() => void (latest.current = handle));
+    useEffect(() => onSocketEvent(event, (data) => latest.current(data)), [event]);
   };
 
   function sendFrame(event: string, data: unknown): boolean {
