@@ -43,7 +43,7 @@ test('a newcomer signs up, takes the last position, deposits, is paid and withdr
   await button(page, /Spring trip/).click();
   await button(page, /^Join/).click();
   await page.getByRole('dialog').getByRole('checkbox').click();
-  await button(page.getByRole('dialog'), /join/i).click();
+  await button(page, 'Agree and join').click();
 
   await expect(card(page, 'Amount to send')).toContainText('₩103,000');
   await sendTestTransfer(page);
@@ -112,6 +112,10 @@ test('a missed deposit is covered, and the held payout repays it', async ({ page
   await expect(card(page, 'Arrears today')).toContainText(/10 March.*₩103,250/);
   await expect(card(page, 'If you repay later')).toContainText('Thu 11 March₩103,300');
   await checkScreen(page, 'arrears');
+  await button(page, 'How you are protected').click();
+  await expect(seen(page, 'The fund fills any gap')).toBeVisible();
+  await checkScreen(page, 'assurance');
+  await button(page, 'Back').click();
 
   await sendAmount(page, 'Repay from my held payout', 'Repay');
   await expect(seen(page, 'You have no arrears')).toBeVisible();

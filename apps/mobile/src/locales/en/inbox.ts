@@ -25,9 +25,12 @@ export const inbox = {
     deposit_confirmed: { title: 'Deposit confirmed', body: '{{amount}} for {{day}} is in.' },
     deposit_covered: {
       title: 'The assurance fund stepped in',
-      body: 'It covered your deposit of {{day}}. {{amount}} is left for you to repay.',
+      body: 'It paid {{amount}} of your deposit of {{day}}. Open this to see what you owe it.',
     },
-    transfer_received: { title: 'Transfer received', body: '{{amount}} reached your account.' },
+    transfer_received: {
+      title: 'Transfer received',
+      body: '{{amount}} reached your virtual account.',
+    },
     transfer_reversed: {
       title: 'The bank reversed a transfer',
       body: '{{amount}} was taken back. Whatever it paid is owed again.',

@@ -43,7 +43,7 @@ export const myStage = {
   },
   testTransfer: {
     title: 'Send a test transfer',
-    body: 'The sandbox bank pays this into your virtual account, as your own bank would. No real money moves. Send less or more to see what happens.',
+    body: 'The sandbox bank pays this into your virtual account, as your own bank would. No real money moves. To see it confirmed sooner, move the date in the operator’s console.',
     send: 'Send',
     done: 'The transfer has arrived',
   },

@@ -10,6 +10,7 @@ export const wallet = {
     send: 'Send to my bank',
     change: 'Change bank account',
     waiting: '{{amount}} is waiting for the bank',
+    waitingBody: 'It will reach your account or come back. There is no need to try again.',
   },
   outcome: {
     paid: { title: '{{amount}} sent', body: 'It is in your account, {{account}}.' },

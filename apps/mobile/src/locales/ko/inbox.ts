@@ -33,7 +33,7 @@ export const inbox: typeof english = {
     },
     deposit_covered: {
       title: '보증 기금이 대신 냈어요',
-      body: '{{day}} 납입금을 기금이 채웠어요. {{amount}}을 갚아 주세요.',
+      body: '{{day}} 납입금 중 {{amount}}을 기금이 채웠어요. 눌러서 갚을 금액을 확인해 보세요.',
     },
     transfer_received: { title: '입금됐어요', body: '가상계좌에 {{amount}}이 들어왔어요.' },
     transfer_reversed: {

@@ -12,6 +12,7 @@ export const wallet: typeof english = {
     send: '내 계좌로 보내기',
     change: '계좌 바꾸기',
     waiting: '{{amount}}을 은행에서 처리 중이에요',
+    waitingBody: '계좌로 들어가거나 그대로 돌아와요. 다시 신청하지 않아도 돼요.',
   },
   outcome: {
     paid: { title: '{{amount}}을 보냈어요', body: '{{account}} 계좌로 들어갔어요.' },
@@ -51,7 +52,7 @@ export const wallet: typeof english = {
   withdrawals: {
     wallet: '출금',
     prepaid: '선납금 환불',
-    status: { pending: '은행 처리 중', paid: '보냄', returned: '돌아옴' },
+    status: { pending: '은행 처리 중', paid: '출금 완료', returned: '반환됨' },
     empty: '아직 출금한 적이 없어요',
     emptyBody: '내 계좌로 보낸 돈이 여기 보여요.',
   },

@@ -18,7 +18,9 @@ import {
   Section,
   Text,
 } from '@/components';
+import { MonthPaid } from '@/features/home/components/MonthPaid';
 import { usePayoutDayText } from '@/features/stages/hooks/useHolidays';
+import { PrepaidCredit } from '@/features/wallet/components/PrepaidCredit';
 import { useDates, usePaged, useRead } from '@/hooks';
 
 import { depositsToPay, isOwedLate, totalOf } from '../figures';
@@ -85,6 +87,18 @@ function StageCard({ stage, schedule }: { stage: OwnStage; schedule: Deposit[] }
   );
 }
 
+function ThisMonth(): ReactNode {
+  const { t } = useTranslation();
+  const month = useRead('getHome').data?.thisMonth;
+  if (!month?.total) return null;
+  return (
+    <Card>
+      <Fact strong label={t('home.thisMonth')} value={wonText(month.total)} />
+      <MonthPaid {...month} />
+    </Card>
+  );
+}
+
 export function MyStages(): ReactNode {
   const { t } = useTranslation();
   const stages = usePaged('listMyStages');
@@ -95,6 +109,12 @@ export function MyStages(): ReactNode {
     <Screen title={t('stages.mine')} scroll={false}>
       <PagedList
         query={stages}
+        header={
+          <>
+            <ThisMonth />
+            <PrepaidCredit />
+          </>
+        }
         renderItem={(stage) => {
           const schedule = deposits.filter(({ stageId }) => stageId === stage.id);
           const card = <StageCard stage={stage} schedule={schedule} />;

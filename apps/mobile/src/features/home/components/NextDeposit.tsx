@@ -5,10 +5,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { Amount, Card, Divider, Icon, Progress, Text } from '@/components';
+import { Amount, Card, Divider, Icon, Text } from '@/components';
 import { Countdown } from '@/features/deposits/components/Countdown';
 import { VirtualAccount } from '@/features/deposits/components/VirtualAccount';
 import { useDates } from '@/hooks';
+
+import { MonthPaid } from './MonthPaid';
 
 interface DueProps {
   home: HomeView;
@@ -18,10 +20,8 @@ interface DueProps {
 function Due({ home, next: { dueOn, outstanding, stageIds } }: DueProps): ReactNode {
   const { t } = useTranslation();
   const dates = useDates();
-  const { total, paid } = home.thisMonth;
   const fromCredit = Math.min(home.prepaidCredit, outstanding);
   const names = home.stages.filter(({ id }) => stageIds.includes(id)).map(({ name }) => name);
-  const monthPaid = t('home.monthPaid', { paid: wonText(paid), total: wonText(total) });
 
   return (
     <Pressable
@@ -54,14 +54,7 @@ function Due({ home, next: { dueOn, outstanding, stageIds } }: DueProps): ReactN
           {t('home.arrearsFirst')}
         </Text>
       )}
-      {total > 0 && (
-        <View className="gap-1.5 pt-2">
-          <Progress value={paid / total} label={t('home.thisMonth')} />
-          <Text variant="caption" tone="subtle">
-            {monthPaid}
-          </Text>
-        </View>
-      )}
+      <MonthPaid {...home.thisMonth} />
     </Pressable>
   );
 }

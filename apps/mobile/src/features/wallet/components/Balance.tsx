@@ -32,7 +32,6 @@ export function Balance({ balance, available, withdrawing }: Wallet): ReactNode 
   const { t } = useTranslation();
   const online = useOnline();
   const [asking, setAsking] = useState(false);
-  const reserved = { amount: wonText(withdrawing) };
 
   return (
     <Card label={t('wallet.balance')}>
@@ -49,8 +48,11 @@ export function Balance({ balance, available, withdrawing }: Wallet): ReactNode 
         </>
       )}
       {withdrawing > 0 && (
-        <Note tone="owed" icon="timer-sand" title={t('wallet.withdraw.waiting', reserved)}>
-          {t('wallet.outcome.pending.body', reserved)}
+        <Note
+          tone="owed"
+          icon="timer-sand"
+          title={t('wallet.withdraw.waiting', { amount: wonText(withdrawing) })}>
+          {t('wallet.withdraw.waitingBody')}
         </Note>
       )}
       <VerifyFirst>
