@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, cleanup, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { Loaded, Screen, Text } from '@/components';
 import { signOut } from '@/features/account/actions';
@@ -71,7 +71,7 @@ test('after a restart with the server down, the stored answer shows until a fres
   await renderScreen(page);
   await screen.findByText('Saver');
   await pass(1000);
-  cleanup();
+  screen.unmount();
   queryClient.clear();
 
   const { answers } = await renderScreen(page, {

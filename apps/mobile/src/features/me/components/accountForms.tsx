@@ -1,6 +1,7 @@
 import type { Me } from '@group-savings/core';
 import { routes } from '@group-savings/core';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -11,12 +12,38 @@ import {
   PasswordField,
 } from '@/features/account/components/fields';
 import { BLANK_IDENTITY } from '@/features/account/shapes';
+import type { WriteState } from '@/hooks';
 import { useDates, useShapeForm, useWrite } from '@/hooks';
+import type { ApiFailure } from '@/services/failure';
 
 import { contactText } from '../contactText';
 
 interface Props {
   onSaved: () => void;
+}
+
+interface SavedFormProps<Typed extends FieldValues, Body> extends PropsWithChildren {
+  form: UseFormReturn<Typed, unknown, Body>;
+  save: WriteState & { error: ApiFailure | null; send: (input: { body: NoInfer<Body> }) => void };
+}
+
+function SavedForm<Typed extends FieldValues, Body>({
+  form,
+  save,
+  children,
+}: SavedFormProps<Typed, Body>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <FormProvider {...form}>
+      {children}
+      <Refusal error={save.error} />
+      <Button
+        label={t('common.save')}
+        write={save}
+        onPress={form.handleSubmit((body) => save.send({ body }))}
+      />
+    </FormProvider>
+  );
 }
 
 export function ProfileForm({ me, onSaved }: Props & { me: Me }): ReactNode {
@@ -25,23 +52,19 @@ export function ProfileForm({ me, onSaved }: Props & { me: Me }): ReactNode {
   const form = useShapeForm(routes.changeNickname.body, { nickname: me.nickname });
   const save = useWrite('changeNickname', {
     onSuccess: onSaved,
+    onError: isRefusal,
     done: t('account.settings.profileSaved'),
     form,
   });
   return (
-    <FormProvider {...form}>
+    <SavedForm form={form} save={save}>
       <Card tone="subtle">
         {me.name ? <Fact label={t('account.fields.name')} value={me.name} /> : null}
         <Fact label={t('account.fields.contact')} value={contactText(me)} />
         <Fact label={t('account.settings.joined')} value={dates.fullDay(me.createdAt)} />
       </Card>
       <NicknameField />
-      <Button
-        label={t('common.save')}
-        write={save}
-        onPress={form.handleSubmit((body) => save.send({ body }))}
-      />
-    </FormProvider>
+    </SavedForm>
   );
 }
 
@@ -58,17 +81,11 @@ export function BankAccountForm({ onSaved }: Props): ReactNode {
     form,
   });
   return (
-    <FormProvider {...form}>
+    <SavedForm form={form} save={save}>
       <Text tone="subtle">{t('account.settings.bankIntro')}</Text>
       <BankAccountFields />
       <PasswordField />
-      <Refusal error={save.error} />
-      <Button
-        label={t('common.save')}
-        write={save}
-        onPress={form.handleSubmit((body) => save.send({ body }))}
-      />
-    </FormProvider>
+    </SavedForm>
   );
 }
 
@@ -82,16 +99,10 @@ export function PasswordForm({ onSaved }: Props): ReactNode {
     form,
   });
   return (
-    <FormProvider {...form}>
+    <SavedForm form={form} save={save}>
       <Text tone="subtle">{t('account.settings.passwordIntro')}</Text>
       <PasswordField name="currentPassword" label="currentPassword" />
       <PasswordField fresh label="newPassword" />
-      <Refusal error={save.error} />
-      <Button
-        label={t('common.save')}
-        write={save}
-        onPress={form.handleSubmit((body) => save.send({ body }))}
-      />
-    </FormProvider>
+    </SavedForm>
   );
 }
