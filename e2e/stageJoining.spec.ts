@@ -54,7 +54,7 @@ test('acceptance 4: a fourth position is refused until one is left', async ({ pa
   await expect(seen(page, 'You hold position 1')).toBeVisible();
   await button(page, 'Leave this stage').click();
   await button(page, 'Leave').click();
-  await expect(row(page, 1)).toContainText('Free');
+  await expect(row(page, 1)).toContainText('Open');
   expect((await joinStage(creator, fourth, 3)).freePositions).toBe(2);
 });
 

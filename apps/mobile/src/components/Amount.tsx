@@ -24,7 +24,7 @@ export function amountText({ value, signed, points }: Figure): string {
   return points ? `${text.replace('₩', '')}P` : text;
 }
 
-function toneOf({ value, signed, tone }: Figure): Tone {
+export function toneOf({ value, signed, tone }: Figure): Tone {
   if (tone || !signed || value === 0) return tone ?? 'ink';
   return value > 0 ? 'gain' : 'owed';
 }

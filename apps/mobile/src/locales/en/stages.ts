@@ -78,7 +78,7 @@ export const stages = {
   table: {
     title: 'Deposit table',
     row: 'Position {{index}}, {{audience}}: {{deposit}} a month, {{total}} in all, payout on {{day}}, net result {{net}}',
-    free: 'Free',
+    free: 'Open',
     you: 'You',
     record: '{{onTime}} of {{total}} on time',
     noRecord: 'no deposits due yet',
@@ -159,7 +159,7 @@ export const stages = {
   join: {
     action: 'Join position {{index}}',
     plain: 'Join',
-    pick: 'Tap a free position to choose it.',
+    pick: 'Tap an open position to choose it.',
     perMonth: '{{deposit}} a month',
     paidOut: 'Payout on {{day}}',
     confirm: 'Agree and join',
@@ -179,7 +179,7 @@ export const stages = {
     fillBy: 'Every position must be taken by {{day}}, or the stage is cancelled.',
     less: 'Decrease: {{label}}',
     more: 'Increase: {{label}}',
-    pick: 'Tap a position to take it yourself, or leave them all free.',
+    pick: 'Tap a position to take it yourself, or leave them all open.',
     unpick: 'Take none',
     submit: 'Submit for review',
     confirm: 'Agree and submit',

@@ -6,7 +6,7 @@ import * as z from 'zod';
 import { gathered, nameQuery, readCursor, rowsOf, statement, toPage } from '../../platform';
 import type { Queries } from '../../platform';
 
-import { figureFilters } from './filters';
+import { budgetOf, figureFilters } from './filters';
 import { stageOffers } from './tables';
 
 interface OfferRow {
@@ -16,7 +16,7 @@ interface OfferRow {
   payoutDay: Day;
 }
 
-type Place = Record<'audience' | 'rank' | 'serial', unknown>;
+type Place = Record<'audience' | 'budget' | 'rank' | 'serial', unknown>;
 
 const cursorShape = z.tuple([z.number(), z.int()]);
 const BEFORE_ALL = [-Number.MAX_VALUE, 0] as const;
@@ -24,9 +24,10 @@ const BEFORE_ALL = [-Number.MAX_VALUE, 0] as const;
 /** How many offers a search looks through in order, for each row of its page. */
 const SEARCH_REACH = 30;
 
-function offersAfter({ audience, rank, serial }: Place, filters = sql`true`): SQL {
+function offersAfter({ audience, budget, rank, serial }: Place, filters = sql`true`): SQL {
   return sql`select * from ${stageOffers}
-    where audience = ${audience} and (rank, stage_serial) > (${rank}, ${serial}) and ${filters}`;
+    where audience = ${audience} and max_budget >= ${budget}
+      and (rank, stage_serial) > (${rank}, ${serial}) and ${filters}`;
 }
 
 function firstOf(offers: SQL, count: number): SQL {
@@ -47,8 +48,12 @@ const unfilteredPages = new Map<number, (queries: Queries, place: Place) => Prom
 function unfilteredPage(queries: Queries, place: Place, limit: number): Promise<OfferRow[]> {
   let read = unfilteredPages.get(limit);
   if (!read) {
-    const [audience, rank, serial] = ['audience', 'rank', 'serial'].map(sql.placeholder);
-    read = statement<OfferRow, Place>(pageSql(offersAfter({ audience, rank, serial }), limit));
+    const [audience, budget, rank, serial] = ['audience', 'budget', 'rank', 'serial'].map(
+      sql.placeholder
+    );
+    read = statement<OfferRow, Place>(
+      pageSql(offersAfter({ audience, budget, rank, serial }), limit)
+    );
     unfilteredPages.set(limit, read);
   }
   return read(queries, place);
@@ -75,7 +80,7 @@ async function offerRows(
 
 async function listStages(queries: Queries, query: StageListQuery): Promise<Page<ListedStage>> {
   const [rank, serial] = readCursor(query, cursorShape) ?? BEFORE_ALL;
-  const place = { audience: query.audience ?? 'all', rank, serial };
+  const place = { audience: query.audience ?? 'all', budget: budgetOf(query), rank, serial };
   const rows = await offerRows(queries, place, query);
   const page = toPage(rows, query, (row) => [row.rank, row.serial]);
   const items = page.items.map(({ listing, payoutDay }) => {

@@ -85,7 +85,9 @@ export function DepositTable<Position extends Row>({
     const occupancy = memberId ? 'taken' : 'free';
     return (
       <PositionRow
-        {...{ index, monthlyDeposit, totalPaid, netResult, payoutDate, label }}
+        row={position}
+        label={label}
+        payoutDate={payoutDate}
         holder={holderText?.(position)}
         state={index === marked ? 'marked' : occupancy}
         onPick={memberId ? undefined : onPick}

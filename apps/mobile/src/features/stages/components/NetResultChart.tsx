@@ -29,7 +29,6 @@ export function NetResultChart({ positions, marked }: Props): ReactNode {
   const pointsPerWon = HEIGHT / (Math.max(0, ...results) - Math.min(...results));
   const above = Math.max(1, Math.max(...results) * pointsPerWon);
   const below = HEIGHT - above;
-  const slot = width / months;
   const bars = positions.map(({ index, netResult }) => ({
     value: Math.sign(netResult) * Math.max(2, Math.abs(netResult) * pointsPerWon),
     frontColor: index === marked ? palette.brand : `${palette.brand}55`,
@@ -53,9 +52,9 @@ export function NetResultChart({ positions, marked }: Props): ReactNode {
           <BarChart
             data={bars}
             width={width}
-            barWidth={slot * BAR_SHARE}
-            spacing={slot * (1 - BAR_SHARE)}
-            initialSpacing={(slot * (1 - BAR_SHARE)) / 2}
+            barWidth={(width * BAR_SHARE) / months}
+            spacing={(width * (1 - BAR_SHARE)) / (months - 1)}
+            initialSpacing={0}
             endSpacing={0}
             barBorderRadius={3}
             maxValue={above}

@@ -109,14 +109,6 @@ export function NewStageForm(): ReactNode {
           <Button label={t('stages.create.submit')} write={create} onPress={submit} />
         </>
       }>
-      <TextField
-        control={control}
-        name="name"
-        label={t('stages.create.name')}
-        placeholder={t('stages.create.nameExample')}
-        maxLength={MAX_STAGE_NAME_LENGTH}
-      />
-      <DateFields control={control} today={today} />
       <FieldFrame label={t('stages.create.presets')}>
         <View
           role="group"
@@ -141,6 +133,14 @@ export function NewStageForm(): ReactNode {
         <MonthsField control={control} />
         <RateField control={control} />
       </Card>
+      <TextField
+        control={control}
+        name="name"
+        label={t('stages.create.name')}
+        placeholder={t('stages.create.nameExample')}
+        maxLength={MAX_STAGE_NAME_LENGTH}
+      />
+      <DateFields control={control} today={today} />
       <DraftTable control={control} />
       {toAgree && (
         <OwnPositionSheet
