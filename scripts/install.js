@@ -22,6 +22,6 @@ export async function installIfMissing() {
   if (isInstalled()) return;
   // The flags undo what an outer `npm install --global` or NODE_ENV=production hands down.
   const command = ['npm', 'ci', '--include=dev', '--no-global', '--no-dry-run', '--loglevel=error'];
-  const title = 'Installing libraries (about a minute)';
+  const title = 'Installing libraries (a minute or two)';
   if (!(await step(title, () => run(command, { output: process.stderr })))) process.exit(1);
 }

@@ -77,6 +77,17 @@ test('confirming by hand confirms the transfers of that deposit and frees the pa
   expect(pending.items).toMatchObject([{ memberId: first.id, round: 2 }]);
 });
 
+test('pending deposits are paged in due order', async () => {
+  const { server, first, second, third } = await marchStage();
+  for (const member of [third, first, second]) await sendTransfer(server, member, 103_000);
+  const pending = (page) =>
+    server.operator.call('listDeposits', { query: { status: 'pending', ...page } });
+  const page = await pending({ limit: 1 });
+  const rest = await pending({ cursor: page.nextCursor });
+  const memberIds = [...page.items, ...rest.items].map(({ memberId }) => memberId);
+  expect(memberIds).toEqual([first.id, second.id, third.id]);
+});
+
 test('waived interest is not owed, but more runs while the amount is unpaid', async () => {
   const { server, first } = await firstPayoutHeld();
   const waiver = on(await firstDeposit(first));
