@@ -15,6 +15,7 @@ import {
 } from 'expo-notifications/build/NotificationsEmitter';
 import { scheduleNotificationAsync } from 'expo-notifications/build/scheduleNotificationAsync';
 import { setNotificationChannelAsync } from 'expo-notifications/build/setNotificationChannelAsync';
+import { Platform } from 'react-native';
 import { create } from 'zustand';
 
 import { i18n } from '@/locales';
@@ -39,10 +40,12 @@ export const useNotificationsRefused = (): boolean => usePermission(({ refused }
 /** Asks at most once a launch. */
 async function isPermitted(): Promise<boolean> {
   // Android shows its question only once a channel exists.
-  await setNotificationChannelAsync(CHANNEL, {
-    name: i18n.t('inbox.channel'),
-    importance: AndroidImportance.HIGH,
-  });
+  if (Platform.OS === 'android') {
+    await setNotificationChannelAsync(CHANNEL, {
+      name: i18n.t('inbox.channel'),
+      importance: AndroidImportance.HIGH,
+    });
+  }
   let permission = await getPermissionsAsync();
   if (!permission.granted && permission.canAskAgain && !usePermission.getState().asked) {
     usePermission.setState({ asked: true });

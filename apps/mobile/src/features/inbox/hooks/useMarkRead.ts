@@ -1,8 +1,10 @@
 import type { Notice } from '@group-savings/core';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 
-import { useOnline, useWrite } from '@/hooks';
+import { useOnline } from '@/hooks';
+import { call } from '@/services/api';
+import { refreshReads } from '@/services/cache';
 
 /**
  * Marks notices as read once they are on screen. Gives a test for those that were unread during
@@ -12,22 +14,20 @@ export function useMarkRead(notices: readonly Notice[]): (notice: Notice) => boo
   const focused = useIsFocused();
   const online = useOnline();
   const [firstFreshId, setFirstFreshId] = useState(Infinity);
-  // A failure only leaves the bell's count up until the next visit.
-  const read = useWrite('readNotices', {
-    refreshes: ['getHome', 'listNotices'],
-    onError: () => true,
-  });
 
   const unreadIds = notices.filter((notice) => !notice.read).map(({ id }) => id);
-  const markUpTo = useEffectEvent((upTo: number) => {
-    setFirstFreshId((first) => Math.min(first, ...unreadIds));
-    read.send({ body: { upTo } });
-  });
+  const oldestUnreadId = Math.min(...unreadIds);
+  if (oldestUnreadId < firstFreshId) setFirstFreshId(oldestUnreadId);
 
-  const [newestUnreadId] = unreadIds;
+  const [upTo] = unreadIds;
   useEffect(() => {
-    if (focused && online && newestUnreadId) markUpTo(newestUnreadId);
-  }, [focused, online, newestUnreadId]);
+    if (!focused || !online || !upTo) return;
+    call('readNotices', { body: { upTo } }).then(
+      () => refreshReads(['getHome', 'listNotices']),
+      // A failure only leaves the bell's count up until the next visit.
+      () => undefined
+    );
+  }, [focused, online, upTo]);
 
-  return (notice) => !notice.read || notice.id >= firstFreshId;
+  return (notice) => notice.id >= firstFreshId;
 }
