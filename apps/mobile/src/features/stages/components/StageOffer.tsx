@@ -30,7 +30,8 @@ export function StageOffer({ stage, today, payoutDayText }: Props): ReactNode {
     ...(best && {
       index: best.index,
       deposit: wonText(best.monthlyDeposit),
-      net: signedWonText(best.netResult),
+      // The word joiner stops a line from breaking after the minus sign.
+      net: signedWonText(best.netResult).replace('−', '−\u2060'),
       day: payoutDayText(best.payoutDay),
     }),
   };
