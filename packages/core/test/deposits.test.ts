@@ -66,6 +66,14 @@ describe('late interest on 100,000 due on the 5th', () => {
   });
 });
 
+test('refunded money that the bank took back is owed without interest', () => {
+  const arose = { ms: msOf('2027-02-03'), order: 1 };
+  const refund: Claim = { ...deposit('2027-02-03'), kind: 'refund', arose };
+  const reversed = { ...payment(100_000, msOf(START)), reversed: { ...arose, order: 2 } };
+  const [debt] = allocate([refund], [reversed, payment(100_100, msOf('2027-03-03'))], Infinity);
+  expect(debt.paid).toBe(100_000);
+});
+
 /** The rules as a clerk would follow them, one day at a time. */
 function clerk(claims: Claim[], transfers: { day: number; amount: number }[], days: number) {
   const debts = claims.map((claim) => ({ ...claim, wonDays: 0, interestPaid: 0 }));

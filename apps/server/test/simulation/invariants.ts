@@ -82,6 +82,7 @@ const BREACHES = {
     select from ledger_accounts where kind = 'prepaid' and balance > 0 and today >= (
       select opens_on from deposits where member_id = owner and received_at is null
       order by due_on, ordinal limit 1)`,
+  'a reversed refund is never repaid with more': 'select from credit_refunds where shortfall < 0',
   'a deposit takes nothing before it opens': `select from deposits where paid > 0 and opens_on > today`,
   'a payout is held only for arrears, in a running stage': `
     select from payouts held join stages on stages.id = stage_id

@@ -1,12 +1,14 @@
 import { addDays, startOfDay } from '@group-savings/core';
 import { sql } from 'drizzle-orm';
 
-import { inChunks } from '../../platform';
+import { inChunks, rowsOf } from '../../platform';
 import { lockMembers } from '../accounts';
 import type { DailyStep } from '../module';
 
 import { idsFrom } from './ids';
 import { announceChange, notifyConfirmed, settle } from './settle';
+
+const HISTORIES_PER_CHUNK = 200;
 
 export const announceConfirmations: DailyStep = async (services, day) => {
   const at = startOfDay(day);
@@ -28,12 +30,17 @@ export const announceOverdue: DailyStep = async (services, day) => {
 };
 
 export const spendPrepaidCredit: DailyStep = async (services, day) => {
-  const withCreditToSpend = sql`
-    select owner from ledger_accounts where kind = 'prepaid' and balance > 0 and exists (
-      select from deposits where member_id = owner and received_at is null and opens_on <= ${day})`;
+  // In stage order, so that chunks running side by side seldom want the same pot.
+  const members = await rowsOf<{ id: string }>(
+    services.db,
+    sql`select owner as id from ledger_accounts join deposits on member_id = owner
+      where kind = 'prepaid' and balance > 0 and received_at is null and opens_on <= ${day}
+      group by owner order by min(ordinal)`
+  );
   await inChunks(services, {
     job: 'prepaidCredit',
-    ids: await idsFrom(services.db, withCreditToSpend),
+    ids: members.map(({ id }) => id),
+    chunkSize: HISTORIES_PER_CHUNK,
     async work(tx, memberIds) {
       await lockMembers(tx, memberIds);
       await settle(tx, memberIds, startOfDay(day));

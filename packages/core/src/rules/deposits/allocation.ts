@@ -87,7 +87,9 @@ function spend(credits: Credit[], debts: readonly Allocation[], now: Moment): vo
     if (byMoment(debt.claim.arose, now) > 0) continue;
     for (let [credit] = credits; credit && !isCleared(debt); [credit] = credits) {
       if (debt.claim.opensMs > now.ms) return;
-      const amount = Math.min(credit.left, outstandingOn(debt, dayMade(credit.payment)));
+      // Only a deposit bears interest.
+      const day = debt.claim.kind === 'deposit' ? dayMade(credit.payment) : debt.dueOn;
+      const amount = Math.min(credit.left, outstandingOn(debt, day));
       addPart(debt, credit.payment, amount);
       credit.left -= amount;
       if (credit.left === 0) credits.shift();
