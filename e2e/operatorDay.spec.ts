@@ -12,6 +12,7 @@ import {
   field,
   follow,
   openApp,
+  openConsole,
   OPERATOR,
   PASSWORD,
   rowWith,
@@ -80,7 +81,8 @@ test("an operator's day with stages, money and members shows in a member's app",
     await follow(desk, 'Arrears');
     await follow(desk, '알뜰이');
     await carryOut(desk, 'Waive interest', { Reason: 'Bank outage' });
-    await showsAt(phone, myStage, /less ₩250 waived/);
+    await showsAt(phone, myStage, '₩103,000');
+    await expect(seen(phone, '₩103,250')).toHaveCount(0);
   });
 
   await test.step('assign a stray transfer, and confirm the deposit that it pays', async () => {
@@ -96,7 +98,7 @@ test("an operator's day with stages, money and members shows in a member's app",
     await button(dialog, 'Assign').click();
     await expect(seen(dialog, 'Find a member and choose them.')).toBeVisible();
     await dialog.getByRole('searchbox').fill('알뜰');
-    await dialog.getByRole('radio').check();
+    await dialog.getByRole('radio', { name: '알뜰이' }).check();
     await button(dialog, 'Assign').click();
     await expect(dialog).toBeHidden();
     await showsAt(phone, myStage, 'We have your ₩103,000 for month 1');

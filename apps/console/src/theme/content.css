@@ -169,7 +169,7 @@ td {
   max-width: 420px;
   border-top: 1px solid var(--line);
 }
-td > .row.end {
+td > .row.end:not(:has(> :nth-child(3))) {
   flex-wrap: nowrap;
 }
 :is(th, td).end {

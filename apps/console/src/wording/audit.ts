@@ -49,7 +49,7 @@ export const audit = {
     changeEvent: { en: 'Changed an event', ko: '이벤트 수정' },
     answerChat: { en: 'Answered a chat', ko: '문의 답변' },
     hidePost: { en: 'Hid a post', ko: '게시글 숨김' },
-    restorePost: { en: 'Restored a post', ko: '게시글 복구' },
+    restorePost: { en: 'Restored a post', ko: '게시글 복원' },
     publishArticle: { en: 'Published an article', ko: '아티클 발행' },
     reviseArticle: { en: 'Changed an article', ko: '아티클 수정' },
     addFaqEntry: { en: 'Added a question', ko: '질문 추가' },

@@ -35,7 +35,8 @@ type InOneLanguage<Tree> = {
 export type ConsoleText = InOneLanguage<typeof wording>;
 
 function pick(tree: object, language: Language): unknown {
-  if (language in tree) return (tree as Wording)[language];
+  const text: unknown = (tree as Wording)[language];
+  if (typeof text === 'string') return text;
   return Object.fromEntries(
     Object.entries(tree).map(([key, branch]) => [key, pick(branch, language)])
   );
