@@ -1,10 +1,19 @@
 import { expect, test } from 'vitest';
 
 import { booksBalance } from '../../src/ledger';
+import { firstPayoutMade } from '../money/scenes';
 import { sharedServer } from '../support';
 import { memberWithWallet } from '../support/money';
 import { givePoints, pointsOf } from '../support/points';
-import { buy, DECLINED_CARD, gatewayRecord, newProduct, orderNow, stockOf } from '../support/shop';
+import {
+  buy,
+  DECLINED_CARD,
+  gatewayRecord,
+  newProduct,
+  orderNow,
+  orderOf,
+  stockOf,
+} from '../support/shop';
 
 const server = sharedServer();
 
@@ -66,6 +75,18 @@ test('the wallet pays in place of a declined card, and gets a cancelled order’
   ]);
   expect(await gatewayRecord(server, params)).toEqual(['declined 20000']);
   expect(await booksBalance(server.services.db)).toBe(true);
+});
+
+test('the wallet pays only with what exceeds the arrears', async () => {
+  const { server: scene, first: member } = await firstPayoutMade();
+  await scene.moveClock('2027-04-06 10:00');
+  const product = await newProduct(scene, { price: 199_951 });
+  const body = orderOf(product, { payWith: 'wallet' });
+  expect((await member.refusal('placeOrder', { body })).code).toBe('kept_for_arrears');
+  expect(await buy(member, product, { ...body, pointsUsed: 1 })).toMatchObject({
+    status: 'paid',
+    walletAmount: 199_950,
+  });
 });
 
 test('an account is deleted only once its orders have arrived, and its address goes with it', async () => {
