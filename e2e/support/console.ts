@@ -48,5 +48,5 @@ export function follow(page: Page, link: string) {
 /** Opens a screen of the app that is signed in on this page, and waits for some text on it. */
 export async function showsAt(phone: Page, path: string, text: string | RegExp) {
   await phone.goto(new URL(`/app${path}`, phone.url()).href);
-  await expect.soft(seen(phone, text).first()).toBeVisible();
+  await expect(seen(phone, text).first()).toBeVisible();
 }
