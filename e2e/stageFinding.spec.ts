@@ -113,3 +113,26 @@ test('acceptance 12: offline, the cached list shows and Join is disabled', async
   await context.setOffline(false);
   await expect(button(page, 'Join position 10')).toBeEnabled();
 });
+
+test('a list under another screen loads no further pages, and works again after', async ({
+  page,
+  server,
+}) => {
+  for (let number = 1; number <= 25; number++) {
+    await recruitingStage(server, { name: `Stage ${number}.` });
+  }
+  let laterPages = 0;
+  page.on('request', (request) => (laterPages += Number(/stages\?.*cursor=/.test(request.url()))));
+  await openApp(page, await server.newMember(), '/stages');
+  await button(page, /Stage 25\./).click();
+  await expect(page.getByRole('radio', { name: 'Position 1,' })).toBeVisible();
+  expect(await page.getByText(/^Stage \d+\.$/).count()).toBeLessThan(15);
+  expect(laterPages).toBe(0);
+
+  await button(page, 'Back').click();
+  await button(page, /Stage 25\./).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(button(page, /Stage 1\./)).toBeVisible({ timeout: 500 });
+  }).toPass();
+});

@@ -1,8 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { PausedWhenCovered } from './PausedWhenCovered';
 import type { Loadable } from './States';
 import { ErrorState, Loaded, Skeleton } from './States';
 import { usePullToRefresh } from './usePullToRefresh';
@@ -37,8 +37,6 @@ export function PagedList<Item>({
   keyOf = idOf,
 }: Props<Item>): ReactNode {
   const refreshControl = usePullToRefresh(query.refetch);
-  // A browser measures a covered screen's rows as 0 high, and FlashList would never draw new ones.
-  const emptiedUnseen = !useIsFocused() && query.items.length === 0;
 
   const loadMore = async (): Promise<void> => {
     if (!query.hasNextPage || query.isFetchingNextPage) return;
@@ -47,9 +45,8 @@ export function PagedList<Item>({
     await query.fetchNextPage({ cancelRefetch: false });
   };
 
-  return (
+  const list = (
     <FlashList
-      key={String(emptiedUnseen)}
       data={query.items}
       keyExtractor={keyOf}
       numColumns={columns}
@@ -77,4 +74,5 @@ export function PagedList<Item>({
       }
     />
   );
+  return <PausedWhenCovered>{list}</PausedWhenCovered>;
 }
