@@ -26,7 +26,7 @@ async function reachPayment(page, buyer, product, cardNumber?) {
   await fillCard(page, cardNumber);
 }
 
-test('acceptance 9: all 5,000 points leave ₩15,000 for the card, charged once and refunded on cancelling', async ({
+test('acceptance check 9: all 5,000 points leave ₩15,000 for the card, charged once and refunded on cancelling', async ({
   page,
   server,
 }) => {

@@ -10,7 +10,7 @@ async function slideToEnd(page: Page, name: string, end: 'low' | 'high') {
   await slider.click({ position: { x: end === 'low' ? 2 : width - 2, y: height / 2 } });
 }
 
-test('acceptance 2: the table follows the form with no network, and is then submitted', async ({
+test('acceptance check 2: the table follows the form with no network, and is then submitted', async ({
   page,
   server,
 }) => {

@@ -90,7 +90,7 @@ test('search and filters narrow the list, down to its empty text', async ({ page
   await expect(rows(page)).toHaveCount(3);
 });
 
-test('acceptance 12: offline, the cached list shows and Join is disabled', async ({
+test('acceptance check 12: offline, the cached list shows and Join is disabled', async ({
   page,
   context,
   server,

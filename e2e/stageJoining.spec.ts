@@ -11,7 +11,10 @@ async function agreeAndJoin(page: Page) {
   await button(page, 'Agree and join').click();
 }
 
-test('acceptance 3: joining the last free position starts the stage', async ({ page, server }) => {
+test('acceptance check 3: joining the last free position starts the stage', async ({
+  page,
+  server,
+}) => {
   const [first, second, last] = await server.newMembers(3);
   const stage = await recruitingStage(server, { payout: 150_000, annualRate: 0.045 });
   await joinStage(first, stage, 2);
@@ -37,7 +40,10 @@ test('acceptance 3: joining the last free position starts the stage', async ({ p
   await expect(sheet).toContainText('Agreed on 11 January 2027 at 10:00');
 });
 
-test('acceptance 4: a fourth position is refused until one is left', async ({ page, server }) => {
+test('acceptance check 4: a fourth position is refused until one is left', async ({
+  page,
+  server,
+}) => {
   const creator = await server.newMember();
   const held = [];
   while (held.length < 3) held.push(await recruitingStage(server, { creator, creatorPosition: 1 }));

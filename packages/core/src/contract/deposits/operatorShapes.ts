@@ -44,7 +44,6 @@ export const memberWithdrawalShape = withdrawalShape.extend({
   /** How often the bank was asked without a final answer. */
   unansweredTries: z.int(),
 });
-export type MemberWithdrawal = z.output<typeof memberWithdrawalShape>;
 
 export const debtorShape = z.object({
   ...ofMember,

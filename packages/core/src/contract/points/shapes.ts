@@ -36,7 +36,6 @@ export const redemptionShape = z.object({
   code: z.string(),
   at: instant,
 });
-export type VoucherRedemption = z.output<typeof redemptionShape>;
 
 export const eventShape = z.object({
   id,

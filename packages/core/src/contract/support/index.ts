@@ -36,7 +36,6 @@ export const supportThreadShape = z.object({
   waiting: z.boolean(),
   lastMessage: chatMessageShape,
 });
-export type SupportThread = z.output<typeof supportThreadShape>;
 
 const inBothLanguages = z.object({ ko: z.string(), en: z.string() });
 
