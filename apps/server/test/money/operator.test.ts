@@ -54,6 +54,9 @@ test('an unmatched transfer goes back once, whatever the bank does', async () =>
   const { items } = await server.operator.call('listTransfers');
   expect(items.map(({ status }) => status)).toEqual(['reversed', 'returned']);
   await expectSoundBooks(server, { fundBalance: 0, bank: { atBank: 0 } });
+
+  await reverseTransfer(server, stray);
+  await expectSoundBooks(server, { fundBalance: -103_000 });
 });
 
 test('the books disagree with a bank that holds another sum', async () => {
