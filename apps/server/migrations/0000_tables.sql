@@ -245,7 +245,9 @@ CREATE TABLE "boxes" (
 CREATE TABLE "event_entries" (
 	"user_id" uuid NOT NULL,
 	"event_id" uuid NOT NULL,
-	CONSTRAINT "event_entries_user_id_event_id_pk" PRIMARY KEY("user_id","event_id")
+	"person_hash" text NOT NULL,
+	CONSTRAINT "event_entries_user_id_event_id_pk" PRIMARY KEY("user_id","event_id"),
+	CONSTRAINT "event_entries_person" UNIQUE("person_hash")
 );
 --> statement-breakpoint
 CREATE TABLE "events" (
@@ -482,6 +484,7 @@ CREATE TABLE "idempotency_keys" (
 	"user_id" uuid NOT NULL,
 	"key_hash" text NOT NULL,
 	"input_hash" text NOT NULL,
+	"subject_id" uuid,
 	"outcome" json NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "idempotency_keys_user_id_key_hash_pk" PRIMARY KEY("user_id","key_hash")
@@ -652,6 +655,7 @@ CREATE INDEX "audit_entries_operator_id_id_index" ON "audit_entries" USING btree
 CREATE INDEX "audit_entries_action_id_index" ON "audit_entries" USING btree ("action","id");--> statement-breakpoint
 CREATE INDEX "audit_entries_subject_id_index" ON "audit_entries" USING btree ("subject","id");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "idempotency_keys_subject_id_index" ON "idempotency_keys" USING btree ("subject_id") WHERE subject_id is not null;--> statement-breakpoint
 CREATE INDEX "sandbox_notices_owed" ON "sandbox_transfers" USING btree ("transferred_at") WHERE notice_owed;--> statement-breakpoint
 CREATE INDEX "sandbox_card_charges_order_id_index" ON "sandbox_card_charges" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "sandbox_card_charges_asked_at_index" ON "sandbox_card_charges" USING btree ("asked_at") WHERE status = 'pending';

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { date, index, json, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 
 import { instantColumn, serialColumn } from './database';
@@ -13,10 +14,18 @@ export const idempotencyKeys = pgTable(
     userId: uuid().notNull(),
     keyHash: text().notNull(),
     inputHash: text().notNull(),
+    /** The record that the request's path names. */
+    subjectId: uuid(),
     outcome: json().$type<{ committed?: unknown; answer?: unknown }>().notNull(),
     createdAt: instantColumn().notNull().defaultNow(),
   },
-  (table) => [primaryKey({ columns: [table.userId, table.keyHash] }), index().on(table.createdAt)]
+  (table) => [
+    primaryKey({ columns: [table.userId, table.keyHash] }),
+    index().on(table.createdAt),
+    index()
+      .on(table.subjectId)
+      .where(sql`subject_id is not null`),
+  ]
 );
 
 export const auditEntries = pgTable(

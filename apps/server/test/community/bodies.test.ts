@@ -24,6 +24,7 @@ test.each([
 
 test.each([
   ['<b>'.repeat(21), 'nested_too_deeply'],
+  ['<img src="https://example.com/a.png">'.repeat(11), 'too_many_pictures'],
   ['<br>'.repeat(2001), 'too_many_formats'],
 ])('refuses a body past its limits (%#)', (typed, hint) => {
   expect(() => clean(typed)).toThrow(expect.objectContaining({ fieldCodes: { bodyHtml: hint } }));

@@ -44,11 +44,14 @@ test.each([
   ['/boxes?limit=101', 400],
   ['/boxes?cursor=nonsense', 400],
   ['/admin/members/not-an-id', 404],
+  [`/stages/${'a'.repeat(101)}`, 404],
+  ['/stages/%ff', 400],
+  [`/me/deposits?cursor=${Buffer.from('["0000-01-01",1]').toString('base64url')}`, 400],
   ['/no-such-route', 404],
 ])('GET %s gives %i with a code and a message', async (path, status) => {
   expect(await server.operator.request('GET', path)).toMatchObject({
     status,
-    body: { code: expect.any(String), message: expect.any(String) },
+    body: { code: status === 400 ? 'bad_input' : 'not_found', message: expect.any(String) },
   });
 });
 

@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { isDay } from '../rules/calendar';
 import { parseWon } from '../rules/money';
+import { plainCharacters } from '../rules/typing';
 
 export const MAX_PAGE_SIZE = 100;
 export const MAX_AMOUNT_WON = 1_000_000_000_000;
@@ -15,7 +16,8 @@ export const instant = z.iso.datetime({ offset: true, error: 'date' }) as z.ZodT
   Instant,
   string
 >;
-export const day = z.iso.date('date');
+// ISO 8601 has a year 0, and PostgreSQL does not.
+export const day = z.iso.date('date').refine((text) => text >= '0001', 'date');
 export const won = z.int();
 
 /** Won or points as a number, or as people type them: `1,000,000`, `₩1000000`. */
@@ -37,7 +39,7 @@ export const typedDay = z
   .string('date')
   .max(40, 'date')
   .transform((typed) => {
-    const text = typed.normalize('NFKC').trim();
+    const text = plainCharacters(typed);
     const parts = (SEPARATED_DATE.exec(text) ?? COMPACT_DATE.exec(text))?.slice(1);
     return parts?.map((part) => part.padStart(2, '0')).join('-') ?? text;
   })
@@ -63,7 +65,7 @@ export function requiredText(maxLength: number): z.ZodString {
 export function typedDigits(pattern: RegExp, hint: string): z.ZodType<string, string> {
   return z
     .string(hint)
-    .overwrite((typed) => typed.normalize('NFKC').replace(/[\s.\-‐-―]/g, ''))
+    .overwrite((typed) => plainCharacters(typed).replace(/[\s.\-‐-―]/g, ''))
     .refine((digits) => pattern.test(digits), hint);
 }
 

@@ -1,3 +1,5 @@
+import { plainCharacters } from './typing';
+
 export const BASIS_POINTS = 10_000;
 
 export function sum(amounts: readonly number[]): number {
@@ -21,8 +23,7 @@ export function signedWonText(amount: number): string {
 
 /** Reads `1,000,000`, `₩1000000` or `1 000 000원`. Null when the text is not plainly whole won. */
 export function parseWon(typed: string): number | null {
-  const figure = typed
-    .normalize('NFKC')
+  const figure = plainCharacters(typed)
     .replace(/^\s*(₩|\\|krw)|(원|won|krw)\s*$/gi, '')
     .trim();
   return /^(\d+|\d{1,3}([, ]\d{3})+)$/.test(figure) ? Number(figure.replace(/\D/g, '')) : null;

@@ -1,10 +1,15 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 
+import { plainCharacters } from './typing';
+
 export const ADULT_AGE = 19;
 
 /** A Korean mobile number as `01012345678`, however it was typed. Null for anything else. */
 export function parseMobileNumber(typed: string): string | null {
-  const parsed = parsePhoneNumberFromString(typed.trim(), { defaultCountry: 'KR', extract: false });
+  const parsed = parsePhoneNumberFromString(plainCharacters(typed), {
+    defaultCountry: 'KR',
+    extract: false,
+  });
   const isMobile =
     parsed?.countryCallingCode === '82' && /^1(0\d|[16-9]\d?)\d{7}$/.test(parsed.nationalNumber);
   return isMobile ? `0${parsed.nationalNumber}` : null;

@@ -39,7 +39,7 @@ const TERMS: Record<Language, Terms> = {
       ],
       [
         'Your details',
-        'We keep your contact, name, birth date, bank account and delivery address to run the service, and pass to the bank and the card gateway what they need. Other members see your nickname, your on-time record and, in a stage that you share, whether you have paid. Deleting your account erases your personal details; the records of money are kept.',
+        'We keep your contact, name, birth date, bank account and delivery address to run the service, and pass to the bank and the card gateway what they need. Other members see your nickname, your on-time record and, in a stage that you share, whether you have paid. Deleting your account erases your personal details; the records of money are kept, as is a one-way code that stops an event from paying one person twice.',
       ],
     ],
   },
@@ -76,7 +76,7 @@ const TERMS: Record<Language, Terms> = {
       ],
       [
         '개인정보',
-        '서비스 운영을 위해 연락처, 이름, 생년월일, 계좌, 배송지를 보관하고, 은행과 결제사에는 필요한 정보만 전달해요. 다른 회원에게는 닉네임과 제때 납입한 기록, 같은 스테이지에서의 납입 여부만 보여요. 탈퇴하면 개인정보는 지워지고 거래 기록은 보관돼요.',
+        '서비스 운영을 위해 연락처, 이름, 생년월일, 계좌, 배송지를 보관하고, 은행과 결제사에는 필요한 정보만 전달해요. 다른 회원에게는 닉네임과 제때 납입한 기록, 같은 스테이지에서의 납입 여부만 보여요. 탈퇴하면 개인정보는 지워지고 거래 기록은 보관돼요. 이벤트 중복 참여를 막기 위한 복원할 수 없는 식별값도 남아요.',
       ],
     ],
   },

@@ -23,6 +23,7 @@ export function sanitizeBody(typed: string): { bodyHtml: string; pictureIds: str
   const pictureIds: string[] = [];
   let nesting = 0;
   let elements = 0;
+  let images = 0;
 
   const bodyHtml = sanitizeHtml(typed, {
     ...ALLOWED,
@@ -36,11 +37,11 @@ export function sanitizeBody(typed: string): { bodyHtml: string; pictureIds: str
     exclusiveFilter({ tag, attribs: { href = '', src = '' } }) {
       if (tag === 'a') return !WEB_ADDRESS.test(href) && 'excludeTag';
       if (tag !== 'img') return false;
+      if (++images > MAX_POST_PICTURES) throw new BadInput({ bodyHtml: 'too_many_pictures' });
       const pictureId = pictureIdOf(src);
       if (pictureId) pictureIds.push(pictureId);
       return !pictureId;
     },
   });
-  if (pictureIds.length > MAX_POST_PICTURES) throw new BadInput({ bodyHtml: 'too_many_pictures' });
   return { bodyHtml, pictureIds };
 }

@@ -4,7 +4,7 @@ import type { EventInput } from '@group-savings/core/operator';
 import { and, eq, getTableColumns, gte, sql } from 'drizzle-orm';
 
 import { post } from '../../ledger';
-import { found, newestFirst, onlyRow, Refusal } from '../../platform';
+import { fingerprint, found, newestFirst, onlyRow, Refusal } from '../../platform';
 import type { Answer, Api, Tx } from '../../platform';
 import { lockCaller } from '../accounts';
 import type { Services } from '../module';
@@ -22,11 +22,11 @@ async function joinEvent(
   eventId: string,
   now: Date
 ): Promise<Answer<OfferedEvent>> {
-  await lockCaller(tx, userId);
+  const { personKey } = await lockCaller(tx, userId);
   const event = found(await tx.select().from(events).where(eq(events.id, eventId)));
   const added = await tx
     .insert(eventEntries)
-    .values({ userId, eventId })
+    .values({ userId, eventId, personHash: fingerprint(`${eventId} ${personKey}`) })
     .onConflictDoNothing()
     .returning();
   if (added.length === 0) throw new Refusal('event_already_joined');

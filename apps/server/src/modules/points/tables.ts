@@ -79,6 +79,8 @@ export const eventEntries = pgTable(
     eventId: uuid()
       .notNull()
       .references(() => events.id),
+    /** Of the event and the person. It outlives the account, so signing up again earns nothing. */
+    personHash: text().notNull().unique('event_entries_person'),
   },
   (table) => [primaryKey({ columns: [table.userId, table.eventId] })]
 );

@@ -1,5 +1,6 @@
 import { and, eq, inArray, or } from 'drizzle-orm';
 
+import { forgetAnswersAbout } from '../../platform';
 import type { ServerModule } from '../module';
 
 import { registerCollections, registerProducts } from './catalogue';
@@ -38,9 +39,11 @@ export const shopModule: ServerModule = {
   },
 
   async eraseAccount(tx, userId) {
+    const own = eq(orders.userId, userId);
+    await forgetAnswersAbout(tx, tx.select({ id: orders.id }).from(orders).where(own));
     await tx
       .update(orders)
       .set({ recipient: null, phone: null, postalCode: null, address: '', trackingNumber: null })
-      .where(eq(orders.userId, userId));
+      .where(own);
   },
 };

@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 
+import { forgetAnswersAbout } from '../../platform';
 import type { ServerModule } from '../module';
 
 import { registerChatRoutes } from './chatRoutes';
@@ -20,6 +21,11 @@ export const supportModule: ServerModule = {
   },
 
   async eraseAccount(tx, userId) {
-    await tx.delete(supportThreads).where(eq(supportThreads.userId, userId));
+    const own = eq(supportThreads.userId, userId);
+    await forgetAnswersAbout(
+      tx,
+      tx.select({ id: supportThreads.id }).from(supportThreads).where(own)
+    );
+    await tx.delete(supportThreads).where(own);
   },
 };

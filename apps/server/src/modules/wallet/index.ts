@@ -1,7 +1,7 @@
 import type { DeletionObstacle } from '@group-savings/core';
 import { and, eq, getTableColumns } from 'drizzle-orm';
 
-import { newestFirst } from '../../platform';
+import { forgetAnswersAbout, newestFirst } from '../../platform';
 import { users } from '../accounts/tables';
 import { standingOf } from '../deposits';
 import type { ServerModule } from '../module';
@@ -72,6 +72,8 @@ export const walletModule: ServerModule = {
   },
 
   async eraseAccount(tx, userId) {
-    await tx.update(withdrawals).set({ bankAccount: null }).where(eq(withdrawals.memberId, userId));
+    const own = eq(withdrawals.memberId, userId);
+    await forgetAnswersAbout(tx, tx.select({ id: withdrawals.id }).from(withdrawals).where(own));
+    await tx.update(withdrawals).set({ bankAccount: null }).where(own);
   },
 };

@@ -5,12 +5,14 @@ import { parseInput } from '../refusal';
 import type { auditEntries } from '../tables';
 
 const MAX_TEXT_KEPT = 300;
+// An entry is never erased, so it holds no chat message's body and no parcel's number.
+const LEFT_OUT = /password|^body$|^trackingNumber$/i;
 
 type Fields = Record<string, unknown>;
 type AuditedInput = Pick<typeof auditEntries.$inferInsert, 'subject' | 'input'>;
 
 function withoutSecretsOrBulk(name: string, value: unknown): unknown {
-  if (/password/i.test(name)) return undefined;
+  if (LEFT_OUT.test(name)) return undefined;
   const isLong = typeof value === 'string' && value.length > MAX_TEXT_KEPT;
   return isLong ? `${value.slice(0, MAX_TEXT_KEPT).replace(/\p{Surrogate}/u, '')}…` : value;
 }

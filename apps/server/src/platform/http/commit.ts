@@ -1,4 +1,5 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
+import type { SQLWrapper } from 'drizzle-orm';
 
 import { onlyRow } from '../database';
 import type { Tx } from '../database';
@@ -25,7 +26,12 @@ export interface KeyedRequest {
   userId: string;
   route: string;
   key: string;
-  input: unknown;
+  input: { params?: { id?: string } };
+}
+
+/** Drops the answers remembered about these records, whoever asked for them. */
+export async function forgetAnswersAbout(tx: Tx, ids: SQLWrapper): Promise<void> {
+  await tx.delete(idempotencyKeys).where(inArray(idempotencyKeys.subjectId, ids));
 }
 
 export async function commitPlainly(
@@ -52,7 +58,7 @@ export async function commitOnce(
     // A twin request waits here until the first has committed or failed.
     const claimed = await tx
       .insert(idempotencyKeys)
-      .values({ userId, keyHash, inputHash, outcome: {} })
+      .values({ userId, keyHash, inputHash, subjectId: input.params?.id, outcome: {} })
       .onConflictDoNothing()
       .returning();
     if (claimed.length === 0) {

@@ -1,10 +1,12 @@
+import { maxHeaderSize } from 'node:http';
+
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import { MINUTE_MS } from '@group-savings/core';
 import { sql } from 'drizzle-orm';
 import fastify from 'fastify';
-import type { FastifyBaseLogger, FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyBaseLogger, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
 import type { Platform } from '../platform';
 import { Refusal } from '../refusal';
@@ -20,11 +22,19 @@ const REQUESTS_PER_MINUTE = 1200;
 const LOOPBACK = /^(::1$|(::ffff:)?127\.)/;
 
 export async function createHttpServer({ settings, log, db }: Platform): Promise<FastifyInstance> {
+  function refuse(error: unknown, _: FastifyRequest, reply: FastifyReply): FastifyReply {
+    const refusal = asRefusal(error, log);
+    return reply.code(refusal.status).send(refusal.body);
+  }
+
   const http = fastify({
     loggerInstance: log as FastifyBaseLogger,
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: MINUTE_MS,
     trustProxy: settings.TRUST_PROXY,
+    frameworkErrors: refuse,
+    // An id of any length reaches its route, which checks the caller first.
+    routerOptions: { maxParamLength: maxHeaderSize },
   });
   http.decorateRequest('caller', null);
   http.addSchema(ERROR_SCHEMA);
@@ -36,10 +46,7 @@ export async function createHttpServer({ settings, log, db }: Platform): Promise
   http.addContentTypeParser('*', { parseAs: 'string' }, async (_: FastifyRequest, text: string) =>
     parseJson(text)
   );
-  http.setErrorHandler((error, _, reply) => {
-    const refusal = asRefusal(error, log);
-    return reply.code(refusal.status).send(refusal.body);
-  });
+  http.setErrorHandler(refuse);
   http.setNotFoundHandler(async () => {
     throw new Refusal('not_found');
   });

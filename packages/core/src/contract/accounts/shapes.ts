@@ -1,11 +1,12 @@
 import * as z from 'zod';
 
 import { parseMobileNumber, seenLength } from '../../rules/people';
-import { id, instant, requiredText, typedDay, typedDigits, won } from '../shapes';
+import { plainCharacters } from '../../rules/typing';
+import { id, instant, optionalText, requiredText, typedDay, typedDigits, won } from '../shapes';
 
 export const emailInput = z
   .string('email')
-  .trim()
+  .overwrite(plainCharacters)
   .toLowerCase()
   .max(254, 'email')
   .pipe(z.email('email'));
@@ -40,7 +41,9 @@ export const bankAccountInput = z.object({
 });
 
 export const identityInput = z.object({
-  name: requiredText(60).overwrite((name) => name.replace(/\s+/g, ' ')),
+  name: optionalText(60)
+    .overwrite((name) => plainCharacters(name).replace(/\s+/g, ' '))
+    .min(1, 'required'),
   birthDate: typedDay,
   bankAccount: bankAccountInput,
 });

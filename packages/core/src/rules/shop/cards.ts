@@ -1,5 +1,6 @@
 import type { Day } from '../calendar';
 import { sum } from '../money';
+import { plainCharacters } from '../typing';
 
 /** The sandbox gateway's two well-known cards. */
 export const TEST_CARDS = { approved: '4242424242424242', declined: '4000000000000002' };
@@ -20,7 +21,7 @@ const COMPACT_EXPIRY = /^(0[1-9]|1[0-2])(?:20)?(\d{2})$/;
 
 /** Reads `03/29`, `3/29`, `0329` or `03-2029` as `03/29`. Null for anything else. */
 export function parseCardExpiry(typed: string): string | null {
-  const text = typed.normalize('NFKC').trim();
+  const text = plainCharacters(typed);
   const [, month, year] = SEPARATED_EXPIRY.exec(text) ?? COMPACT_EXPIRY.exec(text) ?? [];
   return month ? `${month.padStart(2, '0')}/${year}` : null;
 }
