@@ -22,13 +22,11 @@ test('an article and a question written in the console appear in the app', async
   await page.getByLabel(/^Title/).fill('Pay yourself first');
   await field(page, 'Body').fill('Save on payday');
   await button(page, 'Heading').click();
-  await page
-    .locator('[type=file]')
-    .setInputFiles({
-      name: 'chart.png',
-      mimeType: 'image/png',
-      buffer: await canvas().png().toBuffer(),
-    });
+  await page.locator('[type=file]').setInputFiles({
+    name: 'chart.png',
+    mimeType: 'image/png',
+    buffer: await canvas().png().toBuffer(),
+  });
   await expect(field(page, 'Body').locator('img[src]')).toBeVisible();
   await button(page, 'Publish').click();
   await carryOut(rowWith(page, 'Pay yourself first'), 'Edit', { Title: 'Save first' });
