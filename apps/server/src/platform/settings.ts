@@ -1,4 +1,4 @@
-import { emailInput, instant, newPasswordInput } from '@group-savings/core';
+import { emailInput, newPasswordInput, typedInstant } from '@group-savings/core';
 import * as z from 'zod';
 
 const secret = z.string().min(24);
@@ -11,7 +11,7 @@ const settingsShape = z.object({
   DATABASE_CONNECTIONS: z.coerce.number().int().min(5).default(20).describe('at least 5'),
   OPERATOR_EMAIL: emailInput.optional().describe('an e-mail address'),
   OPERATOR_PASSWORD: newPasswordInput.optional().describe('8 to 128 characters'),
-  SANDBOX_CLOCK: instant.optional().describe('an instant such as 2027-03-01T09:00:00+09:00'),
+  SANDBOX_CLOCK: typedInstant.optional().describe('an instant such as 2027-03-01T09:00:00+09:00'),
   PARTNER_URL: z.url().optional().describe('a URL'),
   PARTNER_KEY: secret.optional().describe('at least 24 characters'),
   PARTNER_WEBHOOK_SECRET: secret.optional().describe('at least 24 characters'),

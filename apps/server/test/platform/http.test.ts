@@ -40,6 +40,19 @@ test('a body over 256 KB, or nested without end, is refused', async () => {
   expect(await postText('/auth/login', deep)).toMatchObject({ status: 400, code: 'bad_input' });
 });
 
+test('a byte order mark is skipped, and Hangul in another encoding is refused', async () => {
+  const signedIn = { authorization: `Bearer ${(await server.newMember()).accessToken}` };
+  const titled = (title) => `{"title":"${title}","bodyHtml":"Hello"}`;
+  expect(await postText('/posts', `\uFEFF${titled('가')}`, signedIn)).toMatchObject({
+    title: '가',
+  });
+  const inEucKr = Buffer.from(titled('\xB0\xA1'), 'latin1');
+  expect(await postText('/posts', inEucKr, signedIn)).toMatchObject({
+    status: 400,
+    fieldCodes: { body: 'encoding' },
+  });
+});
+
 test.each([
   ['/boxes?limit=101', 400],
   ['/boxes?cursor=nonsense', 400],
@@ -70,7 +83,7 @@ test('the log holds no token, password or account number, even from a failed que
   await openSocket(account);
   await account.request('GET', `/me?token=${account.accessToken}`);
   await server.services.db.execute(
-    sql`alter table users add constraint broken check (not verified)`
+    sql`alter table users add constraint broken check (not verified) not valid`
   );
   expect((await account.refusal('verifyIdentity', { body: identity })).code).toBe('server_error');
 
@@ -92,4 +105,9 @@ test('OpenAPI describes each route’s input and answer', async () => {
   const { requestBody, responses } = body.paths['/auth/signup'].post;
   expect(requestBody.content['application/json'].schema.required).toContain('acceptTerms');
   expect(responses[200].content['application/json'].schema.required).toContain('accessToken');
+  expect(body.paths['/webhooks/bank'].post).toMatchObject({
+    parameters: [{ name: 'x-partner-signature' }],
+    requestBody: { required: true },
+    responses: { 204: {} },
+  });
 });

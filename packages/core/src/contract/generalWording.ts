@@ -42,6 +42,7 @@ export const generalRefusals = {
 export const generalHints = {
   invalid: { en: 'Check this value.', ko: '값을 확인해 주세요.' },
   json: { en: 'Send valid JSON.', ko: '올바른 JSON을 보내 주세요.' },
+  encoding: { en: 'Send the text as UTF-8.', ko: 'UTF-8 인코딩으로 보내 주세요.' },
   required: { en: 'Fill this in.', ko: '입력해 주세요.' },
   too_long: { en: 'This is too long.', ko: '너무 길어요.' },
   too_large: { en: 'This is too large.', ko: '너무 큰 값이에요.' },
@@ -49,5 +50,9 @@ export const generalHints = {
   date: {
     en: 'Enter a real date with the four-digit year first, such as 1990-03-05.',
     ko: '1990-03-05처럼 네 자리 연도부터 입력해 주세요.',
+  },
+  instant: {
+    en: 'Give a date and time with its offset, such as 2027-03-05T23:40:00+09:00.',
+    ko: '2027-03-05T23:40:00+09:00처럼 날짜, 시각, 시간대를 함께 입력해 주세요.',
   },
 } satisfies HintTable;

@@ -12,10 +12,7 @@ export type Instant = string & { readonly instantMark?: true };
 
 export const id = z.guid('invalid').toLowerCase();
 export const idParams = z.object({ id });
-export const instant = z.iso.datetime({ offset: true, error: 'date' }) as z.ZodType<
-  Instant,
-  string
->;
+export const instant = z.iso.datetime({ offset: true }) as z.ZodType<Instant, string>;
 // ISO 8601 has a year 0, and PostgreSQL does not.
 export const day = z.iso.date('date').refine((text) => text >= '0001', 'date');
 export const won = z.int();
@@ -44,6 +41,22 @@ export const typedDay = z
     return parts?.map((part) => part.padStart(2, '0')).join('-') ?? text;
   })
   .refine((text) => isDay(text) && text >= '1900', 'date');
+
+const WRITTEN_INSTANT = /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d)(:[\d.]+)? ?(?:Z|([+-]\d\d):?(\d\d)?)$/i;
+
+/** An instant as other programs write it too: `2027-03-05T23:40+09:00`, `2027-03-05 23:40:00+0900`. */
+export const typedInstant = z
+  .string('required')
+  .trim()
+  .min(1, 'required')
+  .overwrite((typed) =>
+    typed.replace(
+      WRITTEN_INSTANT,
+      (_, date, time, seconds = ':00', hours = '+00', minutes = '00') =>
+        `${date}T${time}${seconds}${hours}:${minutes}`
+    )
+  )
+  .pipe(z.iso.datetime({ offset: true, error: 'instant' }));
 
 /** Trimmed text with Hangul composed, possibly empty. */
 export function optionalText(maxLength: number): z.ZodString {

@@ -1,6 +1,10 @@
+import { isUtf8 } from 'node:buffer';
+
 import type { Logger } from 'pino';
 
 import { BadInput, Refusal } from '../refusal';
+
+const utf8 = new TextDecoder();
 
 /** What the caller is told of any error. Whatever is not their doing is logged and kept from them. */
 export function asRefusal(err: unknown, log: Logger): Refusal {
@@ -13,7 +17,10 @@ export function asRefusal(err: unknown, log: Logger): Refusal {
   return new Refusal('server_error');
 }
 
-export function parseJson(text: string): unknown {
+/** Hangul in another encoding is refused, as it would be stored garbled. A byte order mark is skipped. */
+export function parseJson(bytes: Uint8Array): unknown {
+  if (!isUtf8(bytes)) throw new BadInput({ body: 'encoding' });
+  const text = utf8.decode(bytes);
   try {
     return text ? JSON.parse(text) : undefined;
   } catch {

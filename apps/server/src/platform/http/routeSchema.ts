@@ -43,3 +43,13 @@ export function routeSchema(name: string, route: Route): FastifySchema {
     response: { ...successOf(route), default: { $ref: 'Error#' } },
   };
 }
+
+export function noticeSchema(notice: z.ZodType, signatureHeader: string): FastifySchema {
+  return {
+    summary: 'A signed notice from a partner',
+    tags: ['partner'],
+    headers: jsonSchema(z.object({ [signatureHeader]: z.string() }), 'input'),
+    body: jsonSchema(notice, 'input'),
+    response: { 204: { type: 'null' }, default: { $ref: 'Error#' } },
+  };
+}

@@ -43,8 +43,8 @@ export async function createHttpServer({ settings, log, db }: Platform): Promise
 
   // Clients label an empty body in many ways, and every body here is JSON.
   http.removeAllContentTypeParsers();
-  http.addContentTypeParser('*', { parseAs: 'string' }, async (_: FastifyRequest, text: string) =>
-    parseJson(text)
+  http.addContentTypeParser('*', { parseAs: 'buffer' }, async (_: FastifyRequest, bytes: Buffer) =>
+    parseJson(bytes)
   );
   http.setErrorHandler(refuse);
   http.setNotFoundHandler(async () => {

@@ -83,8 +83,8 @@ export function openSockets(
     }
   }
 
-  async function receive(connection: Connection, text: string): Promise<ServerFrame | void> {
-    const { event, data } = parseInput(frameShape, parseJson(text));
+  async function receive(connection: Connection, bytes: Buffer): Promise<ServerFrame | void> {
+    const { event, data } = parseInput(frameShape, parseJson(bytes));
     if (event === 'auth') return admit(connection, parseInput(authShape, data).accessToken);
     if (!connection.accessToken) throw new Refusal('unauthorized');
     const caller = await authenticate(connection.accessToken);
@@ -100,10 +100,10 @@ export function openSockets(
     socket.once('close', () => connections.delete(connection));
     // One that never signs in is dropped like one that has gone silent.
     socket.on('pong', () => (connection.answeredPing = Boolean(connection.accessToken)));
-    socket.on('message', (bytes) => {
+    socket.on('message', (bytes: Buffer) => {
       connection.recentFrames += 1;
       if (connection.recentFrames > MAX_FRAMES_PER_HEARTBEAT) socket.close(CLOSE_AND_RECONNECT);
-      else void inOrder(respond, connection, () => receive(connection, String(bytes)));
+      else void inOrder(respond, connection, () => receive(connection, bytes));
     });
     const headerToken = bearerToken(request.headers.authorization);
     if (headerToken) void inOrder(respond, connection, () => admit(connection, headerToken));

@@ -5,6 +5,7 @@ import { parseInput, Refusal } from '../refusal';
 import { sameSecret, sign } from '../secrets';
 
 import { parseJson } from './errors';
+import { noticeSchema } from './routeSchema';
 
 export const SIGNATURE_HEADER = 'x-partner-signature';
 
@@ -17,14 +18,13 @@ export type OnWebhook = <Notice>(
 export function webhooksOf(http: FastifyInstance, secret: string): OnWebhook {
   return (path, shape, handler) => {
     http.register(async (scope) => {
-      // The signature covers the text as it was sent.
+      // The signature covers the bytes as they were sent.
       scope.removeAllContentTypeParsers();
-      scope.addContentTypeParser('*', { parseAs: 'string' }, (_, text, done) => done(null, text));
-      const schema = { summary: 'A signed notice from a partner', tags: ['partner'] };
-      scope.post<{ Body?: string }>(
+      scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_, sent, done) => done(null, sent));
+      scope.post<{ Body?: Buffer }>(
         path,
-        { schema, config: { rateLimit: false } },
-        async ({ body = '', headers }, reply) => {
+        { schema: noticeSchema(shape, SIGNATURE_HEADER), config: { rateLimit: false } },
+        async ({ body = Buffer.alloc(0), headers }, reply) => {
           const signature = String(headers[SIGNATURE_HEADER]).toLowerCase();
           if (!sameSecret(signature, sign(secret, body))) throw new Refusal('unauthorized');
           await handler(parseInput(shape, parseJson(body)));

@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import { parseMobileNumber, seenLength } from '../../rules/people';
 import { plainCharacters } from '../../rules/typing';
-import { id, instant, optionalText, requiredText, typedDay, typedDigits, won } from '../shapes';
+import { id, instant, requiredText, typedDay, typedDigits, won } from '../shapes';
 
 export const emailInput = z
   .string('email')
@@ -41,9 +41,10 @@ export const bankAccountInput = z.object({
 });
 
 export const identityInput = z.object({
-  name: optionalText(60)
+  name: z
+    .string('required')
     .overwrite((name) => plainCharacters(name).replace(/\s+/g, ' '))
-    .min(1, 'required'),
+    .pipe(requiredText(60)),
   birthDate: typedDay,
   bankAccount: bankAccountInput,
 });

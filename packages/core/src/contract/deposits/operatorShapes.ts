@@ -1,11 +1,11 @@
 import * as z from 'zod';
 
-import { day, id, instant, requiredText, typedDigits, won } from '../shapes';
+import { day, id, instant, requiredText, typedDigits, typedInstant, won } from '../shapes';
 
 import { depositShape, withdrawalShape } from './shapes';
 
 export const bankTransferId = requiredText(100);
-export const bankTime = instant.refine((text) => text >= '2000', 'date');
+export const bankTime = typedInstant.refine((text) => text >= '2000', 'date');
 export const virtualAccountInput = typedDigits(/^\w{1,40}$/, 'invalid');
 
 export const TRANSFER_STATUSES = [
