@@ -1,9 +1,11 @@
 import { expect, test } from 'vitest';
 
+import { createStage } from '../../src/modules/stages';
 import { auditEntries, idempotencyKeys } from '../../src/platform/tables';
 import { newIdentity, sharedServer } from '../support';
 import { writeToSupport } from '../support/chat';
 import { buy, newProduct } from '../support/shop';
+import { PLAIN_STAGE } from '../support/stages';
 
 const server = sharedServer();
 
@@ -44,4 +46,12 @@ test('what operators did for an account keeps none of its details once it is del
   for (const detail of [order.address, order.phone, trackingNumber, reply, bankAccount!.number]) {
     expect(kept).not.toContain(detail);
   }
+});
+
+test('a request that a deletion has overtaken creates no stage', async () => {
+  const { transaction, clock } = server.services;
+  const member = await server.newMember();
+  await member.call('deleteAccount');
+  const overtaken = transaction((tx) => createStage(tx, member.id, PLAIN_STAGE, clock.now()));
+  await expect(overtaken).rejects.toMatchObject({ code: 'unauthorized' });
 });

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
 import { inspect } from '../simulation/invariants';
-import { hasPostgres } from '../support';
+import { hasPostgres, ownServer } from '../support';
 import { depositsOf, reverseTransfer, sendTransfer } from '../support/money';
 
 import { because, firstPayoutHeld, firstPayoutMade, marchStage } from './scenes';
@@ -65,5 +65,21 @@ describe.runIf(hasPostgres)('on PostgreSQL', () => {
 
     expect((await inspect(server)).broken).toEqual([]);
     expect((await server.operator.call('getBooks')).fundBalance).toBe(-300_000);
+  });
+
+  test('a reversal sent together with its transfer either takes it back or is refused', async () => {
+    const { operator, newMember } = await ownServer({ postgres });
+    const member = await newMember();
+    const { virtualAccountNo } = member.user;
+    let kept = 0;
+    for (let round = 0; round < 20; round += 1) {
+      const transferId = `together-${round}`;
+      const [, reversal] = await Promise.all([
+        operator.request('POST', '/sandbox/transfers', { virtualAccountNo, amount: 1, transferId }),
+        operator.send('reverseTransfer', { params: { transferId } }),
+      ]);
+      if (reversal.status === 404) kept += 1;
+    }
+    expect((await member.call('getMe')).prepaidCredit).toBe(kept);
   });
 });

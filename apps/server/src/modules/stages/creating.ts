@@ -15,6 +15,7 @@ import type { NewStage } from '@group-savings/core';
 
 import { BadInput, onlyRow } from '../../platform';
 import type { Tx } from '../../platform';
+import { lockCaller } from '../accounts';
 import { holidaySet } from '../holidays';
 
 import { takePosition } from './joining';
@@ -28,6 +29,7 @@ export async function createStage(
   wanted: NewStage,
   now: Date
 ): Promise<StageRecord> {
+  await lockCaller(tx, creatorId);
   const today = koreanDay(now);
   const { months, payout, startMonth = defaultStartMonth(today) } = wanted;
   if (!openStartMonths(today).includes(startMonth)) {
