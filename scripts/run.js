@@ -25,7 +25,10 @@ export async function run([program = '', ...args], { output = process.stdout } =
   /** @type {NodeJS.Signals | undefined} */
   let stoppedBy;
   /** @type {NodeJS.SignalsListener} */
-  const passOn = (signal) => process.kill(-Number(child.pid), (stoppedBy = signal));
+  const passOn = (signal) => {
+    stoppedBy = signal;
+    process.kill(-Number(child.pid), signal);
+  };
   for (const signal of STOP_SIGNALS) process.on(signal, passOn);
   const [code] = await once(child, 'exit');
   for (const signal of STOP_SIGNALS) process.off(signal, passOn);
