@@ -148,3 +148,38 @@ test('a sheet stays usable in the room that a keyboard leaves, and closes on a t
   await page.mouse.click(180, 10);
   await expect(page.getByRole('dialog')).toBeHidden();
 });
+
+test('a sheet asks before it drops typed text, and says when it is offline', async ({
+  page,
+  server,
+}) => {
+  await openApp(page, await server.newMember(), '/me/settings');
+  await button(page, /^Profile/).click();
+  const sheet = page.getByRole('dialog');
+  await field(sheet, 'Nickname').fill('Half done');
+
+  async function swipeDown() {
+    await sheet.getByRole('heading').hover();
+    await page.mouse.down();
+    await page.mouse.move(160, 770, { steps: 12 });
+    await page.mouse.up();
+  }
+  for (const dismiss of [
+    () => page.mouse.click(180, 10),
+    () => page.keyboard.press('Escape'),
+    swipeDown,
+  ]) {
+    await dismiss();
+    await button(sheet, 'Keep editing').click();
+    await expect(field(sheet, 'Nickname')).toHaveValue('Half done');
+    await expect(button(sheet, 'Save')).toBeInViewport({ ratio: 1 });
+  }
+
+  await page.context().setOffline(true);
+  await expect(seen(sheet, 'Offline')).toBeVisible();
+  await expect(button(sheet, 'Save')).toBeDisabled();
+
+  await button(sheet, 'Close').click();
+  await button(sheet, 'Discard').click();
+  await expect(sheet).toBeHidden();
+});

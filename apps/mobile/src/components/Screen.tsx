@@ -5,35 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useOnline } from '@/hooks';
-
 import { AboveKeyboard } from './AboveKeyboard';
-import { Icon } from './Icon';
 import { LeaveGuard } from './LeaveGuard';
 import type { MastheadProps } from './Masthead';
 import { Masthead } from './Masthead';
-import { Text } from './Text';
+import { OfflineBanner } from './OfflineBanner';
 import { useFieldInView } from './useFieldInView';
 import { usePullToRefresh } from './usePullToRefresh';
-
-function OfflineBanner(): ReactNode {
-  const { t } = useTranslation();
-  if (useOnline()) return null;
-  return (
-    <View
-      role="status"
-      aria-live="polite"
-      className="mx-4 mt-2 flex-row flex-wrap items-center gap-x-2 rounded-xl bg-owed-soft px-3 py-2">
-      <Icon name="cloud-off-outline" tone="owed" size={18} />
-      <Text bold variant="label" tone="owed">
-        {t('common.offline')}
-      </Text>
-      <Text variant="caption" tone="owed">
-        {t('common.offlineDetail')}
-      </Text>
-    </View>
-  );
-}
 
 interface Props extends MastheadProps, PropsWithChildren {
   /** Stays in view below the content, and above the keyboard. */
@@ -53,6 +31,7 @@ export function Screen({
   children,
   ...masthead
 }: Props): ReactNode {
+  const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const clearance = aboveTabBar ? 0 : bottom;
@@ -64,7 +43,7 @@ export function Screen({
       <View role="main" className="flex-1 bg-page" style={{ paddingBottom: clearance }}>
         <Masthead {...masthead} />
         <View className="w-full max-w-2xl flex-1 self-center">
-          <OfflineBanner />
+          <OfflineBanner detail={t('common.offlineDetail')} className="mx-4 mt-2" />
           {scroll ? (
             <ScrollView
               {...scroller}

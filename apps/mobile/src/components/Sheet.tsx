@@ -6,7 +6,7 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useEffect } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal, Pressable, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -18,9 +18,11 @@ import { PaletteView } from '@/theme/PaletteView';
 import { AboveKeyboard } from './AboveKeyboard';
 import { Button } from './Button';
 import { IconButton } from './Icon';
+import { OfflineBanner } from './OfflineBanner';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
 import { useFieldInView } from './useFieldInView';
+import { TypedFields } from './useTypedText';
 
 /** A tap outside first puts the keyboard away, since a number pad has no key for that. */
 function Backdrop(props: BottomSheetBackdropProps): ReactNode {
@@ -57,6 +59,24 @@ function Handle(): ReactNode {
   );
 }
 
+function DiscardChoice({
+  onDiscard,
+  onKeep,
+}: Record<'onDiscard' | 'onKeep', () => void>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Text role="alert" tone="subtle">
+        {t('common.unsaved.body')}
+      </Text>
+      <View className="gap-2">
+        <Button variant="danger" label={t('common.unsaved.discard')} onPress={onDiscard} />
+        <Button variant="text" label={t('common.unsaved.keep')} onPress={onKeep} />
+      </View>
+    </>
+  );
+}
+
 interface Props extends PropsWithChildren {
   open: boolean;
   onClose: () => void;
@@ -65,29 +85,38 @@ interface Props extends PropsWithChildren {
 }
 
 /** The modal around it holds the focus, and closes on Android's back button and on Escape. */
-export function Sheet({ open, onClose, title, footer, children }: Props): ReactNode {
+function OpenSheet({ onClose, title, footer, children }: Omit<Props, 'open'>): ReactNode {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
-  const shown = useIsFocused() && open;
   const { scroller, content } = useFieldInView();
+  const sheet = useRef<BottomSheet>(null);
+  const [typedFields] = useState(() => new Set<string>());
+  const [asking, setAsking] = useState(false);
 
-  // The keyboard of the form below would cover the sheet.
+  // A keyboard left open would cover the sheet, or its question.
   useEffect(() => {
-    if (shown && Keyboard.isVisible()) Keyboard.dismiss();
-  }, [shown]);
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+  }, [asking]);
 
-  if (!shown) return null;
+  function closeOrAsk(): void {
+    if (typedFields.size === 0) return onClose();
+    // Dismissing the question returns to the form.
+    setAsking(!asking);
+    sheet.current?.expand();
+  }
+
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      onRequestClose={onClose}>
+      onRequestClose={closeOrAsk}>
       <PaletteView>
         <AboveKeyboard clearance={bottom}>
           <GestureHandlerRootView>
             <BottomSheet
+              ref={sheet}
               enablePanDownToClose
               accessible={false}
               accessibilityRole={null}
@@ -97,7 +126,7 @@ export function Sheet({ open, onClose, title, footer, children }: Props): ReactN
               backdropComponent={Backdrop}
               backgroundComponent={Ground}
               handleComponent={Handle}
-              onClose={onClose}>
+              onClose={closeOrAsk}>
               <BottomSheetScrollView {...scroller} keyboardShouldPersistTaps="handled">
                 <View
                   ref={content}
@@ -105,17 +134,21 @@ export function Sheet({ open, onClose, title, footer, children }: Props): ReactN
                   style={{ paddingBottom: bottom + 16 }}>
                   <View className="-mb-2 -mr-2 flex-row items-center">
                     <Text role="heading" aria-level={2} variant="title" className="flex-1 py-2">
-                      {title}
+                      {asking ? t('common.unsaved.sheetTitle') : title}
                     </Text>
                     <IconButton
                       icon="close"
                       tone="subtle"
                       label={t('common.close')}
-                      onPress={onClose}
+                      onPress={closeOrAsk}
                     />
                   </View>
-                  {children}
-                  {footer && <View className="gap-2">{footer}</View>}
+                  {asking && <DiscardChoice onDiscard={onClose} onKeep={() => setAsking(false)} />}
+                  <View className="gap-4" style={{ display: asking ? 'none' : 'flex' }}>
+                    <OfflineBanner detail={t('common.offlineInSheet')} />
+                    <TypedFields value={typedFields}>{children}</TypedFields>
+                    {footer && <View className="gap-2">{footer}</View>}
+                  </View>
                 </View>
               </BottomSheetScrollView>
             </BottomSheet>
@@ -125,6 +158,10 @@ export function Sheet({ open, onClose, title, footer, children }: Props): ReactN
       </PaletteView>
     </Modal>
   );
+}
+
+export function Sheet({ open, ...props }: Props): ReactNode {
+  return useIsFocused() && open ? <OpenSheet {...props} /> : null;
 }
 
 interface ConfirmProps extends Omit<Props, 'footer'> {

@@ -3,6 +3,8 @@ import { useController } from 'react-hook-form';
 
 import { hintText } from '@/services/failure';
 
+import { useTypedText } from '../useTypedText';
+
 export interface FieldProps<Typed extends FieldValues, Parsed> {
   control: Control<Typed, unknown, Parsed>;
   name: FieldPath<Typed>;
@@ -16,5 +18,6 @@ export function useField<Typed extends FieldValues, Parsed>(
   name: FieldPath<Typed>
 ): ControllerRenderProps<Typed> & { error?: string } {
   const { field, fieldState } = useController({ control, name });
+  useTypedText(fieldState.isDirty && typeof field.value === 'string' && field.value !== '');
   return { ...field, error: fieldState.error && hintText(fieldState.error.message) };
 }

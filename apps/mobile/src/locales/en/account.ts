@@ -81,7 +81,6 @@ export const account = {
     points: 'Points',
     arrears: 'Arrears',
     virtualAccount: 'My virtual account',
-    copyAccount: 'Copy the account number',
     saving: 'Saving',
     stages: 'My stages',
     assurance: 'How you are protected',

@@ -37,7 +37,7 @@ export const assurance = {
   myRecord: 'My arrears and covers',
   note: {
     owing: '{{amount}} is overdue',
-    owingBody: 'Repay it soon, so that your payout is not held.',
+    owingBody: 'Repay soon to keep late interest low.',
     owingHeld: 'Repay it to release your payout of {{amount}}.',
     repaid: 'Your repayment is being confirmed',
     repaidBody: 'That takes one business day.',

@@ -24,6 +24,7 @@ export const common = {
   loadFailed: 'We could not load this',
   offline: 'Offline',
   offlineDetail: 'Figures may be out of date',
+  offlineInSheet: 'Nothing can be sent until you reconnect',
   unreachable: 'We cannot reach the server. Check your connection.',
   signedOut: 'You have been signed out. Please sign in again.',
   sandbox: 'This is a sandbox: no real money moves.',
@@ -36,6 +37,9 @@ export const common = {
     title: 'Leave without saving?',
     body: 'What you entered here will be lost.',
     leave: 'Leave',
+    sheetTitle: 'Close without finishing?',
+    discard: 'Discard',
+    keep: 'Keep editing',
   },
   notFound: {
     title: 'Page not found',

@@ -71,6 +71,7 @@ export const stages = {
     maxMonthlyDeposit: 'Monthly budget',
     minPayout: 'Payout from',
     maxPayout: 'Payout up to',
+    months: 'Months',
     any: 'Any',
     apply: 'Show stages',
     clear: 'Clear filters',
@@ -120,7 +121,7 @@ export const stages = {
     agreedAt: 'Agreed on {{day}} at {{time}}, Korea time.',
     pending_review: {
       title: 'Waiting for review',
-      body: 'We check every new stage before it recruits. Its creator hears the result in the inbox.',
+      body: 'We check every new stage before it recruits. The result comes to the inbox.',
     },
     rejected: { title: 'This stage was not approved', body: 'Nobody paid anything.' },
     unfilled: {

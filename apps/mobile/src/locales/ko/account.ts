@@ -7,7 +7,7 @@ export const account: typeof english = {
     progress: '{{cards}}장 중 {{card}}번째',
     stages: {
       title: '함께 모으고, 차례로 받아요',
-      body: '스테이지 회원이 매달 함께 납입하고 한 명씩 목돈을 받아요. 누가 늦어도 보증 기금이 대신 채워요.',
+      body: '스테이지는 매달 함께 돈을 내고 한 명씩 목돈을 받는 저축 모임이에요. 누가 늦어도 보증 기금이 대신 채워요.',
     },
     positions: {
       title: '먼저 받거나, 이자를 받거나',
@@ -19,7 +19,7 @@ export const account: typeof english = {
     },
     points: {
       title: '포인트는 현금처럼 써요',
-      body: '출석과 이벤트로 모은 1포인트는 1원이에요. 상품권으로 바꾸거나 언제나 무료 배송인 쇼핑에 써 보세요.',
+      body: '출석과 이벤트로 모은 1포인트는 1원이에요. 상품권으로 바꾸거나 쇼핑에 써 보세요. 배송비는 언제나 무료예요.',
     },
   },
   fields: {
@@ -83,13 +83,12 @@ export const account: typeof english = {
     points: '포인트',
     arrears: '미납금',
     virtualAccount: '내 가상계좌',
-    copyAccount: '계좌번호 복사',
     saving: '모으기',
     stages: '내 스테이지',
-    assurance: '보증 서비스 안내',
+    assurance: '안심 보증',
     perks: '쇼핑과 혜택',
     orders: '주문 내역',
-    vouchers: '모바일 상품권',
+    vouchers: '상품권',
     boxes: '랜덤 박스',
     events: '이벤트',
   },

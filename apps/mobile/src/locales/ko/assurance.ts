@@ -17,7 +17,7 @@ export const assurance: typeof english = {
     },
     repay: {
       title: '늦은 사람이 기금에 갚아요',
-      body: '못 낸 금액에 연체 이자를 더해 갚아요. 다른 멤버가 나눠 내는 일은 없어요.',
+      body: '못 낸 금액에 연체 이자를 더해 갚아요. 다른 참여자가 나눠 내는 일은 없어요.',
     },
     interest: {
       title: '연체 이자는 하루 {{lateRate}}예요',
@@ -38,7 +38,7 @@ export const assurance: typeof english = {
   myRecord: '내 미납금과 대납 기록',
   note: {
     owing: '미납금 {{amount}}이 있어요',
-    owingBody: '목돈이 보류되지 않도록 빨리 갚아 주세요.',
+    owingBody: '빨리 갚을수록 연체 이자가 적어요.',
     owingHeld: '갚으면 보류된 목돈 {{amount}}을 받을 수 있어요.',
     repaid: '상환을 확인하고 있어요',
     repaidBody: '1영업일이 걸려요.',

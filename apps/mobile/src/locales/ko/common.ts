@@ -26,6 +26,7 @@ export const common: typeof english = {
   loadFailed: '불러오지 못했어요',
   offline: '오프라인',
   offlineDetail: '최신 정보가 아닐 수 있어요',
+  offlineInSheet: '다시 연결되면 보낼 수 있어요',
   unreachable: '서버에 연결할 수 없어요. 네트워크를 확인해 주세요.',
   signedOut: '로그아웃됐어요. 다시 로그인해 주세요.',
   sandbox: '체험 환경이에요. 실제 돈은 오가지 않아요.',
@@ -38,6 +39,9 @@ export const common: typeof english = {
     title: '저장하지 않고 나갈까요?',
     body: '입력한 내용이 사라져요.',
     leave: '나가기',
+    sheetTitle: '입력을 그만둘까요?',
+    discard: '그만두기',
+    keep: '계속 입력하기',
   },
   notFound: {
     title: '없는 페이지',

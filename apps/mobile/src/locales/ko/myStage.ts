@@ -75,8 +75,8 @@ export const myStage: typeof english = {
     repay: '미납금 갚기',
   },
   round: {
-    title: '멤버 납입 현황',
-    summary: '{{round}}회차는 {{months}}명 중 {{paid}}명이 냈어요',
+    title: '참여자 납입 현황',
+    summary: '{{round}}회차 · {{months}}명 중 {{paid}}명 납입',
     turn: '{{day}}에 {{nickname}}님이 목돈을 받을 차례예요',
     yourTurn: '{{day}}에 내가 목돈을 받을 차례예요',
     member: '{{position}}번 {{nickname}}: {{status}}',

@@ -86,7 +86,7 @@ export const STARTER_FAQ: Omit<FaqEntry, 'id'>[] = [
     topic: 'shop',
     question: {
       en: 'Is shipping really free? Why is a product locked?',
-      ko: '정말 무료 배송인가요? 잠긴 상품은 뭔가요?',
+      ko: '정말 무료배송인가요? 잠긴 상품은 뭔가요?',
     },
     answer: {
       en: 'Every order ships free, with no minimum. A locked product is for members only, and opens as soon as you finish the identity check.',

@@ -29,12 +29,12 @@ export const pointRefusals = {
   box_claimed: {
     status: 409,
     en: 'Someone else has taken this box. Ask your friend for a new link.',
-    ko: '다른 분이 먼저 받은 상자예요. 친구에게 새 링크를 부탁해 보세요.',
+    ko: '다른 분이 먼저 받은 박스예요. 친구에게 새 링크를 부탁해 보세요.',
   },
   box_claim_limit: {
     status: 409,
     en: 'You can take {{limit}} shared boxes a day. Try this link again tomorrow.',
-    ko: '공유받은 상자는 하루 {{limit}}개까지 받을 수 있어요. 내일 다시 열어 주세요.',
+    ko: '공유받은 박스는 하루 {{limit}}개까지 받을 수 있어요. 내일 다시 열어 주세요.',
   },
 } satisfies RefusalTable;
 

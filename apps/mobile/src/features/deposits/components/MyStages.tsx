@@ -104,9 +104,13 @@ export function MyStages(): ReactNode {
   const stages = usePaged('listMyStages');
   const deposits = useRead('listMyDeposits', { query: {} }).data?.items ?? [];
   const firstPast = stages.items.find(isPast);
+  const findStage = { label: t('myStage.list.find'), onPress: () => router.navigate('/stages') };
 
   return (
-    <Screen title={t('stages.mine')} scroll={false}>
+    <Screen
+      title={t('stages.mine')}
+      action={{ ...findStage, icon: 'magnify', label: t('stages.detail.others') }}
+      scroll={false}>
       <PagedList
         query={stages}
         header={
@@ -129,7 +133,7 @@ export function MyStages(): ReactNode {
             icon="account-group-outline"
             title={t('myStage.list.empty')}
             body={t('myStage.list.emptyBody')}
-            action={{ label: t('myStage.list.find'), onPress: () => router.navigate('/stages') }}
+            action={findStage}
           />
         }
       />

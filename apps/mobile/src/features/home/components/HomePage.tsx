@@ -46,7 +46,7 @@ function Overview({ home }: { home: HomeView }): ReactNode {
           onPress={() => router.push('/points')}
         />
         <FigureTile
-          label={t('home.thisMonth')}
+          label={t(total > 0 && paid === total ? 'home.paidThisMonth' : 'home.thisMonth')}
           value={wonText(total)}
           tone={paid < total ? 'owed' : 'ink'}
           onPress={() => router.push('/stages/mine')}

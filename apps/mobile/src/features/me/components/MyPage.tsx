@@ -1,5 +1,5 @@
 import type { Me } from '@group-savings/core';
-import { bankName, wonText } from '@group-savings/core';
+import { wonText } from '@group-savings/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +12,6 @@ import {
   Divider,
   FigureTile,
   FigureTiles,
-  IconButton,
   Initials,
   ListRow,
   Loaded,
@@ -21,8 +20,8 @@ import {
   Text,
   VerifyFirst,
 } from '@/components';
-import { useLanguage, useMe } from '@/hooks';
-import { copyText } from '@/services/share';
+import { VirtualAccount } from '@/features/deposits/components/VirtualAccount';
+import { useMe } from '@/hooks';
 
 import { contactText } from '../contactText';
 
@@ -40,15 +39,13 @@ const MENU = [
       { name: 'orders', icon: 'package-variant-closed', path: '/shop/orders' },
       { name: 'vouchers', icon: 'ticket-confirmation-outline', path: '/vouchers' },
       { name: 'boxes', icon: 'gift-outline', path: '/boxes' },
-      { name: 'events', icon: 'calendar-star', path: '/events' },
+      { name: 'events', icon: 'party-popper', path: '/events' },
     ],
   },
 ] as const;
 
 function Overview({ me }: { me: Me }): ReactNode {
   const { t } = useTranslation();
-  const language = useLanguage();
-  const { virtualAccountNo, virtualAccountBank } = me;
   return (
     <>
       <Card>
@@ -69,26 +66,12 @@ function Overview({ me }: { me: Me }): ReactNode {
             </View>
           </View>
         </View>
-        {virtualAccountNo && virtualAccountBank ? (
+        {me.verified && (
           <>
             <Divider />
-            <View className="flex-row items-center">
-              <View className="flex-1">
-                <Text variant="caption" tone="subtle">
-                  {t('account.me.virtualAccount')} · {bankName(virtualAccountBank, language)}
-                </Text>
-                <Text bold selectable>
-                  {virtualAccountNo}
-                </Text>
-              </View>
-              <IconButton
-                icon="content-copy"
-                label={t('account.me.copyAccount')}
-                onPress={() => copyText(virtualAccountNo)}
-              />
-            </View>
+            <VirtualAccount owner={me} className="-mr-2" />
           </>
-        ) : null}
+        )}
       </Card>
       <VerifyFirst reason={t('account.me.verifyReason')} />
       <FigureTiles>

@@ -26,7 +26,7 @@ const ICONS: Record<PointType, IconName> = {
   wallet_daily: 'wallet-outline',
   box: 'gift-outline',
   share: 'share-variant-outline',
-  voucher: 'ticket-outline',
+  voucher: 'ticket-confirmation-outline',
   shop: 'shopping-outline',
 };
 

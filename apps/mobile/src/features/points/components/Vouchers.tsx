@@ -34,7 +34,7 @@ function Catalog({ balance, onRedeemed }: { balance?: number; onRedeemed: () => 
         renderItem={({ id, name, pointCost }) => (
           <Card flush>
             <ListRow
-              icon="ticket-outline"
+              icon="ticket-confirmation-outline"
               title={name}
               right={<AmountBadge points tone="brand" value={pointCost} />}
               onPress={() => choose(id)}
@@ -43,7 +43,7 @@ function Catalog({ balance, onRedeemed }: { balance?: number; onRedeemed: () => 
         )}
         empty={
           <EmptyState
-            icon="ticket-outline"
+            icon="ticket-confirmation-outline"
             title={t('points.vouchers.none')}
             body={t('points.vouchers.noneBody')}
           />
@@ -88,7 +88,7 @@ function MyVouchers(): ReactNode {
       )}
       empty={
         <EmptyState
-          icon="ticket-outline"
+          icon="ticket-confirmation-outline"
           title={t('points.vouchers.noneMine')}
           body={t('points.vouchers.noneMineBody')}
         />

@@ -29,7 +29,10 @@ export function PayAgain({ order: { id, total, pointsUsed } }: { order: Order })
       <Button label={t('shop.order.payAgain')} write={pay} onPress={() => setOpen(true)} />
       <Sheet
         open={open}
-        onClose={() => setOpen(false)}
+        onClose={() => {
+          setOpen(false);
+          form.reset();
+        }}
         title={t('shop.order.payAgain')}
         footer={<PayButton due={due} write={pay} onPress={submit} />}>
         <PaymentFields due={due} />

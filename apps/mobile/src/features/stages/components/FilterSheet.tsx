@@ -11,7 +11,11 @@ import { filterShape, MONTH_RANGES, RATE_RANGES } from '../filters';
 
 const AMOUNTS = ['maxMonthlyDeposit', 'minPayout', 'maxPayout'] as const;
 const RANGES = [
-  { name: 'months', label: 'stages.duration', texts: MONTH_RANGES.map((range) => range.join('–')) },
+  {
+    name: 'months',
+    label: 'stages.filters.months',
+    texts: MONTH_RANGES.map((range) => range.join('–')),
+  },
   {
     name: 'rate',
     label: 'stages.rate',
