@@ -2,7 +2,6 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { PausedWhenCovered } from './PausedWhenCovered';
 import type { Loadable } from './States';
 import { ErrorState, Loaded, Skeleton } from './States';
 import { usePullToRefresh } from './usePullToRefresh';
@@ -45,7 +44,7 @@ export function PagedList<Item>({
     await query.fetchNextPage({ cancelRefetch: false });
   };
 
-  const list = (
+  return (
     <FlashList
       data={query.items}
       keyExtractor={keyOf}
@@ -74,5 +73,4 @@ export function PagedList<Item>({
       }
     />
   );
-  return <PausedWhenCovered>{list}</PausedWhenCovered>;
 }
