@@ -25,10 +25,7 @@ CREATE TABLE "ledger_postings" (
 	"from_kind" text NOT NULL,
 	"to_kind" text NOT NULL,
 	"reason" text NOT NULL,
-	"ref_id" text,
-	CONSTRAINT "amount_positive" CHECK (amount > 0),
-	CONSTRAINT "insufficient_balance" CHECK (from_balance >= 0 or from_kind = 'points'),
-	CONSTRAINT "insufficient_points" CHECK (from_balance >= 0 or from_kind <> 'points')
+	"ref_id" text
 );
 --> statement-breakpoint
 CREATE TABLE "attempt_counts" (

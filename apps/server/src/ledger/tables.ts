@@ -1,5 +1,5 @@
-import { isNotNull, sql } from 'drizzle-orm';
-import { check, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { isNotNull } from 'drizzle-orm';
+import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 
 import { amountColumn, instantColumn, serialColumn } from '../platform/database';
 
@@ -17,7 +17,10 @@ export const ledgerAccounts = pgTable(
   (table) => [primaryKey({ columns: [table.owner, table.kind] })]
 );
 
-/** Both entries of a posting share a row, so that one cannot exist without the other. */
+/**
+ * Both entries of a posting share a row, so that one cannot exist without the other. The append-only
+ * migration gives `amount` and `from_balance` types that refuse a non-positive amount and an overdraft.
+ */
 export const ledgerPostings = pgTable(
   'ledger_postings',
   {
@@ -40,9 +43,6 @@ export const ledgerPostings = pgTable(
     index().on(table.toOwner, table.toKind, table.id).where(isNotNull(table.toOwner)),
     // Postings arrive nearly in time order, so this finds a period at almost no cost to writes.
     index().using('brin', table.occurredAt),
-    check('amount_positive', sql`amount > 0`),
-    check('insufficient_balance', sql`from_balance >= 0 or from_kind = 'points'`),
-    check('insufficient_points', sql`from_balance >= 0 or from_kind <> 'points'`),
   ]
 );
 

@@ -78,6 +78,21 @@ describe('the ledger', () => {
     await expect(post(server.services.db, [move(from, newWallet(), amount)])).rejects.toThrow();
   });
 
+  test.each([
+    [['NULL']],
+    [['NULL', 'a,b', '{c}', ' 여행 ', '', null]],
+    [['"quoted"', 'back\\slash', 'two\nlines', null]],
+  ])('references %j and the millisecond are kept as given', async (refIds) => {
+    const { db } = server.services;
+    const [wallet, at] = [newWallet(), new Date('2027-01-11T23:59:59.999+09:00')];
+    await post(
+      db,
+      refIds.map((refId) => ({ ...move(house('bank'), wallet, 1, at), refId }))
+    );
+    const { items } = await historyOf(db, wallet, { limit: 10 });
+    expect(items.toReversed()).toMatchObject(refIds.map((refId) => ({ refId, at })));
+  });
+
   test('history pages newest first, and an earlier balance can be read back', async () => {
     const { db } = server.services;
     const wallet = newWallet();

@@ -43,15 +43,19 @@ export async function debtorPage(db: Queries, page: PageQuery, today: Day): Prom
   return toPage(rows, page, ({ oldestDueOn, ordinal }) => [oldestDueOn, ordinal]);
 }
 
+const BAND_STARTS = sql`array[1, 8, 31, 91]`;
+
 /** Each debt counts in the band of its own age, so a member can be in several. */
 export function arrearsByAge(db: Queries, today: Day): Promise<ArrearsBand[]> {
   return rowsOf(
     db,
-    sql`select "fromDays", "toDays", count(distinct member_id) as members,
-        coalesce(sum(amount), 0) as amount
-      from (values (1, 7), (8, 30), (31, 90), (91, null)) as band("fromDays", "toDays")
-      left join ${debtsSql(today)} debt
-        on int4range("fromDays", "toDays", '[]') @> greatest(1, ${today}::date - due_on)
-      group by "fromDays", "toDays" order by "fromDays"`
+    sql`select "fromDays", (${BAND_STARTS})[band + 1] - 1 as "toDays",
+        coalesce(members, 0) as members, coalesce(amount, 0) as amount
+      from unnest(${BAND_STARTS}) with ordinality as bands("fromDays", band)
+      left join (
+        select greatest(1, width_bucket(${today}::date - due_on, ${BAND_STARTS})) as band,
+          count(distinct member_id) as members, sum(amount) as amount
+        from ${debtsSql(today)} debt group by band
+      ) owed using (band) order by band`
   );
 }

@@ -5,7 +5,7 @@ import type { SQL } from 'drizzle-orm';
 
 import { accountOf, house, post } from '../../ledger';
 import type { LedgerAccount, Posting } from '../../ledger';
-import { statement, tell } from '../../platform';
+import { bulk, statement, tell } from '../../platform';
 import type { Tx } from '../../platform';
 import { notifySelected } from '../inbox';
 
@@ -34,8 +34,17 @@ function progressOf(debt: Allocation<StoredClaim>, at: Date): Change {
   };
 }
 
-function summary({ paid, paidLate, receivedMs, confirmsMs, repaying }: Progress): string {
-  return `${paid} ${receivedMs} ${confirmsMs} ${repaying} ${paidLate.map((late) => [late.amount, late.days])}`;
+const spellsOf = ({ paidLate }: Progress): string =>
+  paidLate.map(({ amount, days }) => [amount, days]).join();
+
+function differs(now: Progress, was: Progress): boolean {
+  return (
+    now.paid !== was.paid ||
+    now.receivedMs !== was.receivedMs ||
+    now.confirmsMs !== was.confirmsMs ||
+    now.repaying !== was.repaying ||
+    spellsOf(now) !== spellsOf(was)
+  );
 }
 
 /** A deposit's amount goes to its stage's pot until the payout; all else is the fund's. */
@@ -82,15 +91,17 @@ const writeProgress = statement(sql`
   from progress where deposit.id = progress.id`);
 
 async function store(tx: Tx, changes: Change[], at: Date): Promise<void> {
+  const ofEach = (read: (change: Change) => string | number | null): unknown =>
+    bulk(changes.map(read));
   await writeProgress(tx, {
     at: at.toISOString(),
-    id: changes.map(({ was }) => was.id),
-    paid: changes.map(({ paid }) => paid),
-    paidLate: changes.map(({ paidLate }) => JSON.stringify(paidLate)),
-    receivedMs: changes.map(({ receivedMs }) => receivedMs),
-    confirmsMs: changes.map(({ confirmsMs }) => confirmsMs),
-    repaying: changes.map(({ repaying }) => repaying),
-    covered: changes.map(({ was: { paidOut, amount }, paid, receivedMs }) =>
+    id: ofEach(({ was }) => was.id),
+    paid: ofEach(({ paid }) => paid),
+    paidLate: ofEach(({ paidLate }) => JSON.stringify(paidLate)),
+    receivedMs: ofEach(({ receivedMs }) => receivedMs),
+    confirmsMs: ofEach(({ confirmsMs }) => confirmsMs),
+    repaying: ofEach(({ repaying }) => repaying),
+    covered: ofEach(({ was: { paidOut, amount }, paid, receivedMs }) =>
       paidOut && receivedMs === null ? unpaidAmount({ amount, paid }) : null
     ),
   });
@@ -106,7 +117,7 @@ export function notifyConfirmed(tx: Tx, depositIds: string[], at: Date): Promise
     tx,
     sql`select member_id, 'deposit_confirmed', ordinal, ${at.toISOString()}::timestamptz, stage_id,
         amount + fee, due_on
-      from deposits where id = any((select ${sql.param(depositIds)}::uuid[])::uuid[])
+      from deposits where id = any((select ${sql.param(bulk(depositIds))}::uuid[])::uuid[])
         and received_at is not null order by ordinal`
   );
 }
@@ -125,7 +136,7 @@ export async function settle(
   const changes = (await historiesOf(tx, memberIds, at))
     .flatMap(({ claims, payments, latestMs }) => allocate(claims, payments, latestMs))
     .map((debt) => progressOf(debt, at))
-    .filter((change) => summary(change) !== summary(change.was));
+    .filter((change) => differs(change, change.was));
   if (changes.length > 0) await store(tx, changes, at);
   await announceChange(tx, memberIds);
 

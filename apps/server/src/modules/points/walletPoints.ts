@@ -2,7 +2,7 @@ import { dailyWalletPoints, startOfDay, WALLET_POINTS_MINIMUM_WON } from '@group
 import { sql } from 'drizzle-orm';
 
 import { balancesBeforeSql, post } from '../../ledger';
-import { inChunks, rowsOf, statement } from '../../platform';
+import { bulk, inChunks, rowsOf, statement } from '../../platform';
 import type { DailyStep } from '../module';
 
 import { reward } from './reward';
@@ -25,7 +25,7 @@ export const creditWalletPoints: DailyStep = async (services, day) => {
     job: 'walletPoints',
     ids: [...earned.keys()],
     async work(tx, userIds) {
-      const due = await markUncredited(tx, { userIds, day });
+      const due = await markUncredited(tx, { userIds: bulk(userIds), day });
       await post(
         tx,
         due.map(({ userId }) =>

@@ -41,6 +41,15 @@ export function statement<Row, Values extends object = Record<string, unknown>>(
   };
 }
 
+/**
+ * Many texts, numbers or nulls as one array parameter. The driver escapes them one by one, which is
+ * slow. JSON in which nothing had to be escaped is already an array's text, but for its brackets.
+ */
+export function bulk(values: readonly (string | number | null)[]): unknown {
+  const json = JSON.stringify(values);
+  return json.includes('\\') ? values : `{${json.slice(1, -1)}}`;
+}
+
 /** Many rows as one table, for bulk writes: `from ${rowsAs('paid', rows, { id: 'uuid' })}`. */
 export function rowsAs<Row>(
   alias: string,
