@@ -13,6 +13,8 @@ const DISCS = {
   taken: { ground: 'border-well bg-well', tone: 'subtle' },
 } as const;
 
+const LAID_OUT_WHEN_NEAR = 'web:[contain-intrinsic-size:auto_3rem] web:[content-visibility:auto]';
+
 // A slider changes every figure of every row. This takes them past the layout, which stays as it is.
 const Figures = createContext({ monthlyDeposit: 0, totalPaid: 0, netResult: 0 });
 
@@ -87,7 +89,7 @@ export function PositionRow({ row, label, onPick, ...look }: Props): ReactNode {
       aria-checked={marked}
       disabled={!onPick}
       onPress={() => onPick?.(row.index)}
-      className={`flex-row items-center gap-3 border-t border-line px-4 py-2.5 active:opacity-70 ${marked ? 'bg-brand-soft' : ''}`}>
+      className={`flex-row items-center gap-3 border-t border-line px-4 py-2.5 active:opacity-70 ${LAID_OUT_WHEN_NEAR} ${marked ? 'bg-brand-soft' : ''}`}>
       <Figures value={row}>
         <Cells
           {...look}
