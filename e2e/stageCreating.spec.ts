@@ -71,3 +71,19 @@ test('a stage over the 20% cap is flagged, and its creator reads why it was reje
   await expect(seen(page, 'Reason: Lower the rate.')).toBeVisible();
   await checkScreen(page, 'stage-rejected');
 });
+
+test('dragging a slider reaches its middle and both ends', async ({ page, server }) => {
+  await openApp(page, await server.newMember(), '/stages/new');
+  const rate = page.getByRole('slider', { name: 'Yearly rate' });
+  await rate.hover();
+  const { x, y, width, height } = (await rate.boundingBox())!;
+  await page.mouse.down();
+  for (const [share, text] of [
+    [0, '0%'],
+    [0.5, '7.5%'],
+    [1, '15%'],
+  ] as const) {
+    await page.mouse.move(x + width * share, y + height / 2);
+    await expect(rate).toHaveAttribute('aria-valuetext', text);
+  }
+});

@@ -1,7 +1,7 @@
 import Slider from '@react-native-community/slider';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { IconButton } from '@/components';
 import { usePalette } from '@/hooks';
@@ -15,6 +15,11 @@ interface Props {
   max: number;
   step?: number;
   onChange: (value: number) => void;
+}
+
+/** In a browser the slider can miss its own place on the page, and measures it again on a resize. */
+function remeasure(): void {
+  if (Platform.OS === 'web') window.dispatchEvent(new Event('resize'));
 }
 
 /** The buttons give exact steps, and keyboard control on the web. */
@@ -41,6 +46,7 @@ export function StepSlider({ label, text, value, min, max, step = 1, onChange }:
         minimumValue={min}
         maximumValue={max}
         step={step}
+        onSlidingStart={remeasure}
         onValueChange={(reached) => onChange(Math.round(reached / step) * step)}
         minimumTrackTintColor={palette.brand}
         maximumTrackTintColor={palette.outline}
