@@ -24,8 +24,9 @@ test('acceptance check 8: a wallet of ₩1,000,000 earns 200 points overnight', 
   server,
 }) => {
   const member = await memberWithWallet(server, 1_000_000);
-  await server.moveClock(addDays(server.services.clock.today(), 1));
   await openApp(page, member, '/points');
+  await expect(seen(page, '0P')).toBeVisible();
+  await server.moveClock(addDays(server.services.clock.today(), 1));
   await expect(seen(page, '200P')).toBeVisible();
   await expect(seen(page, 'Daily wallet points')).toBeVisible();
 });

@@ -15,8 +15,9 @@ export const GAP = 'gap';
 /** Carries the id of an account whose sign-ins or rights changed. */
 export const ACCESS_CHANGED = 'access';
 export const SOCKET_EVENT = 'socket';
-/** In place of an account's id: every operator. */
+/** In place of an account's id: every operator, or every account. */
 export const OPERATORS = 'operators';
+export const EVERYONE = 'everyone';
 
 const notify = statement(
   sql`select pg_notify(${CHANNEL}, payload) from unnest(${sql.placeholder('payloads')}::text[]) payload`

@@ -17,6 +17,8 @@ export const SOCKET_CLOSE_UNAUTHORIZED = 4401;
 export interface ServerEvents
   extends DepositServerEvents, InboxServerEvents, PointServerEvents, SupportServerEvents {
   ready: Record<string, never>;
+  /** In the sandbox only. */
+  'clock:moved': Record<string, never>;
   /** A frame was refused. `clientId` repeats the one in its data, if it had one. */
   error: ErrorBody & { clientId?: string };
 }

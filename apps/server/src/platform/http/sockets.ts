@@ -5,7 +5,7 @@ import type { FastifyInstance } from 'fastify';
 import pLimit from 'p-limit';
 import * as z from 'zod';
 
-import { ACCESS_CHANGED, GAP, OPERATORS, SOCKET_EVENT } from '../bus';
+import { ACCESS_CHANGED, EVERYONE, GAP, OPERATORS, SOCKET_EVENT } from '../bus';
 import type { Platform } from '../platform';
 import { BadInput, parseInput, Refusal } from '../refusal';
 
@@ -62,6 +62,7 @@ export function openSockets(
     if (connection.accessToken || connection.socket.readyState !== connection.socket.OPEN) return;
     connection.accessToken = accessToken;
     enrol(connection, caller.id);
+    enrol(connection, EVERYONE);
     if (caller.operator) enrol(connection, OPERATORS);
     // A revocation during the first check found nobody enrolled yet.
     await authenticate(accessToken);

@@ -4,7 +4,7 @@ import { refreshReads } from '@/services/cache';
 import { keepSocketOpen, onSocketEvent } from '@/services/socket';
 
 // `ready` stands for whatever was missed while disconnected.
-const CHANGES = ['ready', 'deposit:update', 'inbox:new', 'box:opened'] as const;
+const CHANGES = ['ready', 'deposit:update', 'inbox:new', 'box:opened', 'clock:moved'] as const;
 
 // The daily run sends several events at once.
 const GATHER_MS = 150;
