@@ -1,7 +1,7 @@
 import type { Audience, Day, TableRow } from '@group-savings/core';
 import { signedWonText, sum, wonText } from '@group-savings/core';
 import type { ReactNode } from 'react';
-import { Fragment, memo } from 'react';
+import { Fragment, memo, useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -71,23 +71,31 @@ export function DepositTable<Position extends Row>({
   const dates = useDates();
   const { isProvisional, provisionalFrom } = useHolidays();
 
+  // What a screen reader says can wait until the slider's frame is drawn.
+  const spoken = useDeferredValue(positions);
+  const labels = useMemo(
+    () =>
+      spoken.map(({ index, audience, monthlyDeposit, totalPaid, payoutDay, netResult }) =>
+        t('stages.table.row', {
+          index,
+          audience: t(`stages.audience.${audience}.name`),
+          deposit: wonText(monthlyDeposit),
+          total: wonText(totalPaid),
+          day: dates.fullDay(payoutDay),
+          net: signedWonText(netResult),
+        })
+      ),
+    [spoken, t, dates]
+  );
+
   function rowOf(position: Position): ReactNode {
-    const { index, memberId, monthlyDeposit, totalPaid, netResult } = position;
-    const payoutDate = dates.fullDay(position.payoutDay);
-    const label = t('stages.table.row', {
-      index,
-      audience: t(`stages.audience.${position.audience}.name`),
-      deposit: wonText(monthlyDeposit),
-      total: wonText(totalPaid),
-      day: payoutDate,
-      net: signedWonText(netResult),
-    });
+    const { index, memberId, payoutDay } = position;
     const occupancy = memberId ? 'taken' : 'free';
     return (
       <PositionRow
         row={position}
-        label={label}
-        payoutDate={payoutDate}
+        label={labels[index - 1] ?? ''}
+        payoutDay={payoutDay}
         holder={holderText?.(position)}
         state={index === marked ? 'marked' : occupancy}
         onPick={memberId ? undefined : onPick}

@@ -1,10 +1,11 @@
-import type { TableRow } from '@group-savings/core';
+import type { Day, TableRow } from '@group-savings/core';
 import { signedWonText, wonText } from '@group-savings/core';
 import type { ReactNode } from 'react';
 import { createContext, memo, useContext } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { TABULAR, Text, toneOf } from '@/components';
+import { useDates } from '@/hooks';
 import type { Tone } from '@/theme/tones';
 
 const DISCS = {
@@ -24,7 +25,9 @@ function Figure({ name }: { name: 'monthlyDeposit' | 'totalPaid' | 'netResult' }
 }
 
 interface Look {
-  payoutDate: string;
+  index: number;
+  resultTone: Tone;
+  payoutDay: Day;
   holder?: string;
   state: keyof typeof DISCS;
 }
@@ -32,10 +35,11 @@ interface Look {
 const Cells = memo(function Cells({
   index,
   resultTone,
-  payoutDate,
+  payoutDay,
   holder,
   state,
-}: Look & { index: number; resultTone: Tone }): ReactNode {
+}: Look): ReactNode {
+  const dates = useDates();
   const disc = DISCS[state];
   const taken = state === 'taken';
   return (
@@ -57,7 +61,7 @@ const Cells = memo(function Cells({
         </View>
         <View className="flex-row flex-wrap gap-x-2">
           <Text variant="caption" tone="subtle">
-            {payoutDate}
+            {dates.fullDay(payoutDay)}
           </Text>
           <Text variant="caption" tone="subtle" className="ml-auto" style={TABULAR}>
             <Figure name="totalPaid" />
@@ -73,14 +77,13 @@ const Cells = memo(function Cells({
   );
 });
 
-interface Props extends Look {
-  row: TableRow;
+interface Choice extends Look {
   /** The accessible name. */
   label: string;
   onPick?: (index: number) => void;
 }
 
-export function PositionRow({ row, label, onPick, ...look }: Props): ReactNode {
+const Option = memo(function Option({ label, onPick, ...look }: Choice): ReactNode {
   const marked = look.state === 'marked';
   return (
     <Pressable
@@ -88,15 +91,20 @@ export function PositionRow({ row, label, onPick, ...look }: Props): ReactNode {
       aria-label={look.holder ? `${label}. ${look.holder}` : label}
       aria-checked={marked}
       disabled={!onPick}
-      onPress={() => onPick?.(row.index)}
+      onPress={() => onPick?.(look.index)}
       className={`flex-row items-center gap-3 border-t border-line px-4 py-2.5 active:opacity-70 ${LAID_OUT_WHEN_NEAR} ${marked ? 'bg-brand-soft' : ''}`}>
-      <Figures value={row}>
-        <Cells
-          {...look}
-          index={row.index}
-          resultTone={toneOf({ signed: true, value: row.netResult })}
-        />
-      </Figures>
+      <Cells {...look} />
     </Pressable>
+  );
+});
+
+type Props = Omit<Choice, 'index' | 'resultTone'> & { row: TableRow };
+
+export function PositionRow({ row, ...choice }: Props): ReactNode {
+  const resultTone = toneOf({ signed: true, value: row.netResult });
+  return (
+    <Figures value={row}>
+      <Option {...choice} index={row.index} resultTone={resultTone} />
+    </Figures>
   );
 }
