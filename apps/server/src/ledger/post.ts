@@ -49,11 +49,15 @@ function writeSql(column: Column, alsoWritten?: SQL): SQL {
       as closing(balances)`;
 }
 
+function writers(column: Column): Record<'owned' | 'withHouse', ReturnType<typeof statement>> {
+  return {
+    owned: statement(writeSql(column)),
+    withHouse: statement(writeSql(column, houseChanges)),
+  };
+}
+
 // Setting a statement up costs more than one posting does, so each call gets the smallest that serves.
-const [writeOne, writeMany] = [one, each].map((column) => ({
-  owned: statement(writeSql(column)),
-  withHouse: statement(writeSql(column, houseChanges)),
-}));
+const [writeOne, writeMany] = [writers(one), writers(each)];
 
 interface Tally {
   account: LedgerAccount;
